@@ -1,0 +1,10 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+    name: 'Munan',
+    slug: 'munan',
+    scheme: 'munan',
+    platforms: ['ios', 'android'],
+};
+
+export default config;
