@@ -1,0 +1,58 @@
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
+import type {
+    ContactPicker,
+    ContactPickResult,
+    PickedContact,
+} from '@/src/services/contact-picker';
+
+function buildPickedContact(
+    name: string | null | undefined,
+    phones: { number?: string | null }[] = [],
+): PickedContact {
+    return {
+        name: name ?? '',
+        phoneNumbers: phones.flatMap(({ number }) => (number ? [number] : [])),
+    };
+}
+
+async function pickContactWithFullAccess(): Promise<PickedContact | null> {
+    const contact = await Contact.presentPicker();
+    if (!contact) {
+        return null;
+    }
+    return buildPickedContact(
+        await contact.getFullName(),
+        await contact.getPhones(),
+    );
+}
+
+/**
+ * Contact.presentPicker returns only an id, which iOS limited access may not
+ * cover. The legacy picker returns the fields of the picked contact directly.
+ */
+async function pickContactWithLimitedAccess(): Promise<PickedContact | null> {
+    const contact = await presentContactPickerAsync();
+    if (!contact) {
+        return null;
+    }
+    return buildPickedContact(contact.name, contact.phoneNumbers);
+}
+
+export function createExpoContactPicker(): ContactPicker {
+    return {
+        async pickContact(): Promise<ContactPickResult> {
+            const permission = await requestPermissionsAsync();
+            if (!permission.granted) {
+                return { outcome: 'denied' };
+            }
+            const contact =
+                permission.accessPrivileges === 'limited'
+                    ? await pickContactWithLimitedAccess()
+                    : await pickContactWithFullAccess();
+            return contact
+                ? { outcome: 'picked', contact }
+                : { outcome: 'cancelled' };
+        },
+    };
+}

@@ -1,0 +1,56 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { ChannelId } from '@/src/services/notification-scheduler';
+
+// Android fixes the importance and sound of a channel when it is first
+// created. Changing them for existing installations requires a new channel id.
+const IMPORTANCE_BY_CHANNEL: Record<
+    ChannelId,
+    Notifications.AndroidImportance
+> = {
+    early_reminders: Notifications.AndroidImportance.LOW,
+    reminders: Notifications.AndroidImportance.HIGH,
+    alerts: Notifications.AndroidImportance.MAX,
+};
+
+const CHANNEL_IDS = Object.keys(IMPORTANCE_BY_CHANNEL) as ChannelId[];
+
+export function isUrgentChannel(channelId: ChannelId): boolean {
+    return (
+        IMPORTANCE_BY_CHANNEL[channelId] >= Notifications.AndroidImportance.HIGH
+    );
+}
+
+/** Creates the Android channels, or renames them if they exist. */
+export async function createChannels(
+    channelNames: Record<ChannelId, string>,
+): Promise<void> {
+    if (Platform.OS !== 'android') {
+        return;
+    }
+    for (const channelId of CHANNEL_IDS) {
+        await Notifications.setNotificationChannelAsync(channelId, {
+            name: channelNames[channelId],
+            importance: IMPORTANCE_BY_CHANNEL[channelId],
+            enableVibrate: isUrgentChannel(channelId),
+            lockscreenVisibility:
+                Notifications.AndroidNotificationVisibility.PUBLIC,
+        });
+    }
+}
+
+/** Android users can block one channel while the permission stays granted. */
+export async function hasBlockedUrgentChannel(): Promise<boolean> {
+    if (Platform.OS !== 'android') {
+        return false;
+    }
+    const channels = await Promise.all(
+        CHANNEL_IDS.filter(isUrgentChannel).map((channelId) =>
+            Notifications.getNotificationChannelAsync(channelId),
+        ),
+    );
+    return channels.some(
+        (channel) =>
+            channel?.importance === Notifications.AndroidImportance.NONE,
+    );
+}
