@@ -27,7 +27,6 @@ function getPushToken(): Promise<string | null> {
 export function createExpoPushGateway(): PushGateway {
     const receiveListeners = new Set<() => Promise<void>>();
     const actionListeners = new Set<(action: ConfirmAction) => Promise<void>>();
-    let allActionsSettled: Promise<unknown> = Promise.resolve();
 
     async function dispatchReceive(): Promise<void> {
         await Promise.all([...receiveListeners].map((listener) => listener()));
@@ -45,23 +44,21 @@ export function createExpoPushGateway(): PushGateway {
         // A response that stays stored would check in again after a reload.
         Notifications.clearLastNotificationResponse();
         const notificationId = response.notification.request.identifier;
-        const results = [...actionListeners].map((listener) =>
-            listener({ notificationId }),
+        await Promise.all(
+            [...actionListeners].map((listener) =>
+                listener({ notificationId }),
+            ),
         );
-        allActionsSettled = Promise.allSettled([allActionsSettled, ...results]);
-        await Promise.all(results);
     }
 
     // Runs for a remote push, and on Android for an action that is tapped
-    // while the app is in the background or terminated.
+    // while the app is in the background or terminated. The system can freeze
+    // the process as soon as the task returns.
     TaskManager.defineTask<Notifications.NotificationTaskPayload>(
         TASK_NAME,
         async ({ data }) => {
             if ('actionIdentifier' in data) {
                 await dispatchResponse(data);
-                // The same tap may already be in progress from another source, and
-                // the system can freeze the process as soon as this task returns.
-                await allActionsSettled;
             } else {
                 await dispatchReceive();
             }
