@@ -1,24 +1,24 @@
-import * as Notifications from 'expo-notifications';
+import {
+    AndroidImportance,
+    AndroidNotificationVisibility,
+    getNotificationChannelAsync,
+    setNotificationChannelAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { ChannelId } from '@/src/services/notification-scheduler';
 
 // Android fixes the importance and sound of a channel when it is first
 // created. Changing them for existing installations requires a new channel id.
-const IMPORTANCE_BY_CHANNEL: Record<
-    ChannelId,
-    Notifications.AndroidImportance
-> = {
-    early_reminders: Notifications.AndroidImportance.LOW,
-    reminders: Notifications.AndroidImportance.HIGH,
-    alerts: Notifications.AndroidImportance.MAX,
+const IMPORTANCE_BY_CHANNEL: Record<ChannelId, AndroidImportance> = {
+    early_reminders: AndroidImportance.LOW,
+    reminders: AndroidImportance.HIGH,
+    alerts: AndroidImportance.MAX,
 };
 
 const CHANNEL_IDS = Object.keys(IMPORTANCE_BY_CHANNEL) as ChannelId[];
 
 export function isUrgentChannel(channelId: ChannelId): boolean {
-    return (
-        IMPORTANCE_BY_CHANNEL[channelId] >= Notifications.AndroidImportance.HIGH
-    );
+    return IMPORTANCE_BY_CHANNEL[channelId] >= AndroidImportance.HIGH;
 }
 
 /** Creates the Android channels, or renames them if they exist. */
@@ -29,12 +29,11 @@ export async function createChannels(
         return;
     }
     for (const channelId of CHANNEL_IDS) {
-        await Notifications.setNotificationChannelAsync(channelId, {
+        await setNotificationChannelAsync(channelId, {
             name: channelNames[channelId],
             importance: IMPORTANCE_BY_CHANNEL[channelId],
             enableVibrate: isUrgentChannel(channelId),
-            lockscreenVisibility:
-                Notifications.AndroidNotificationVisibility.PUBLIC,
+            lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
         });
     }
 }
@@ -46,11 +45,10 @@ export async function hasBlockedUrgentChannel(): Promise<boolean> {
     }
     const channels = await Promise.all(
         CHANNEL_IDS.filter(isUrgentChannel).map((channelId) =>
-            Notifications.getNotificationChannelAsync(channelId),
+            getNotificationChannelAsync(channelId),
         ),
     );
     return channels.some(
-        (channel) =>
-            channel?.importance === Notifications.AndroidImportance.NONE,
+        (channel) => channel?.importance === AndroidImportance.NONE,
     );
 }
