@@ -1,0 +1,10 @@
+/** The source of all domain time. */
+export abstract class Clock {
+    abstract now(): Date;
+}
+
+export class SystemClock extends Clock {
+    now(): Date {
+        return new Date();
+    }
+}

@@ -1,0 +1,11 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every phone number is Korean, so texts give times in this zone. */
+export const SERVICE_TIME_ZONE = 'Asia/Seoul';
+
+export function addMilliseconds(date: Date, durationMs: number): Date {
+    return new Date(date.getTime() + durationMs);
+}

@@ -1,0 +1,110 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { Database, type Transaction } from '../database/database.js';
+import {
+    type Device,
+    devices,
+    type User,
+    users,
+} from '../database/schema/index.js';
+
+type SessionDevice = Pick<Device, 'id' | 'userId' | 'lastSeenAt'>;
+type PushTarget = Pick<Device, 'pushToken' | 'platform'> & { user: User };
+
+@Injectable()
+export class DevicesRepository {
+    // Prepared, because every authenticated request runs it.
+    private readonly sessionQuery;
+
+    constructor(private readonly db: Database) {
+        this.sessionQuery = db
+            .select({
+                id: devices.id,
+                userId: devices.userId,
+                lastSeenAt: devices.lastSeenAt,
+            })
+            .from(devices)
+            .where(eq(devices.sessionTokenHash, sql.placeholder('hash')))
+            .prepare('find_device_by_session');
+    }
+
+    async insert(
+        tx: Transaction,
+        row: typeof devices.$inferInsert,
+    ): Promise<Device> {
+        const [device] = await tx.insert(devices).values(row).returning();
+        return device;
+    }
+
+    async findBySessionTokenHash(
+        hash: string,
+    ): Promise<SessionDevice | undefined> {
+        const rows = await this.sessionQuery.execute({ hash });
+        return rows.at(0);
+    }
+
+    findWithPushToken(tx: Transaction, userIds: string[]): Promise<Device[]> {
+        return tx
+            .select()
+            .from(devices)
+            .where(
+                and(
+                    inArray(devices.userId, userIds),
+                    isNotNull(devices.pushToken),
+                ),
+            );
+    }
+
+    async findPushTarget(id: string): Promise<PushTarget | undefined> {
+        const rows = await this.db
+            .select({
+                pushToken: devices.pushToken,
+                platform: devices.platform,
+                user: users,
+            })
+            .from(devices)
+            .innerJoin(users, eq(users.id, devices.userId))
+            .where(eq(devices.id, id));
+        return rows.at(0);
+    }
+
+    async setLastSeenAt(id: string, lastSeenAt: Date): Promise<void> {
+        await this.db
+            .update(devices)
+            .set({ lastSeenAt })
+            .where(eq(devices.id, id));
+    }
+
+    /** Takes `pushToken` from its device, and reserves it until `tx` ends. */
+    async releasePushToken(tx: Transaction, pushToken: string): Promise<void> {
+        await tx.execute(
+            sql`select pg_advisory_xact_lock(hashtextextended(${pushToken}, 0))`,
+        );
+        await tx
+            .update(devices)
+            .set({ pushToken: null })
+            .where(eq(devices.pushToken, pushToken));
+    }
+
+    /** Returns false when the user has no such device. */
+    async setPushToken(
+        tx: Transaction,
+        userId: string,
+        id: string,
+        pushToken: string | null,
+    ): Promise<boolean> {
+        const { rowCount } = await tx
+            .update(devices)
+            .set({ pushToken })
+            .where(and(eq(devices.id, id), eq(devices.userId, userId)));
+        return rowCount === 1;
+    }
+
+    /** Returns false when the user has no such device. */
+    async delete(userId: string, id: string): Promise<boolean> {
+        const { rowCount } = await this.db
+            .delete(devices)
+            .where(and(eq(devices.id, id), eq(devices.userId, userId)));
+        return rowCount === 1;
+    }
+}

@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { UsersModule } from '../users/users.module.js';
+import { GroupsController } from './groups.controller.js';
+import { GroupsRepository } from './groups.repository.js';
+import { GroupsService } from './groups.service.js';
+import { InvitesController } from './invites.controller.js';
+import { InvitesRepository } from './invites.repository.js';
+import { InvitesService } from './invites.service.js';
+import { MembershipsController } from './memberships.controller.js';
+import { MembershipsRepository } from './memberships.repository.js';
+import { MembershipsService } from './memberships.service.js';
+
+@Module({
+    imports: [UsersModule],
+    controllers: [GroupsController, InvitesController, MembershipsController],
+    providers: [
+        GroupsRepository,
+        GroupsService,
+        InvitesRepository,
+        InvitesService,
+        MembershipsRepository,
+        MembershipsService,
+    ],
+})
+export class GroupsModule {}
