@@ -22,7 +22,7 @@ module.exports = {
         {
             ...sharedOptions,
             displayName: 'app',
-            preset: 'jest-expo/android',
+            preset: 'jest-expo/ios',
             testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
             testPathIgnorePatterns: [ADAPTER_DIRECTORY],
             setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

@@ -1,6 +1,5 @@
 export type BillingStatus =
-    | { state: 'none' }
-    | { state: 'active' | 'expired'; productId: string };
+    { state: 'none' } | { state: 'active' | 'expired'; productId: string };
 
 /** The subscription contract. Nothing is sold, so no screen uses it. */
 export interface Billing {

@@ -1,6 +1,6 @@
+import type { BackgroundRefresh } from '@/src/services/background-refresh';
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import type { BackgroundRefresh } from '@/src/services/background-refresh';
 
 const TASK_NAME = 'background-refresh';
 

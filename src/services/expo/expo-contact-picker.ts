@@ -1,10 +1,10 @@
-import { Contact, requestPermissionsAsync } from 'expo-contacts';
-import { presentContactPickerAsync } from 'expo-contacts/legacy';
 import type {
     ContactPicker,
     ContactPickResult,
     PickedContact,
 } from '@/src/services/contact-picker';
+import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync } from 'expo-contacts/legacy';
 
 function buildPickedContact(
     name: string | null | undefined,

@@ -1,9 +1,9 @@
-import * as Crypto from 'expo-crypto';
-import { Platform } from 'react-native';
 import type {
     IdentityCredential,
     IdentityProvider,
 } from '@/src/services/identity-provider';
+import * as Crypto from 'expo-crypto';
+import { Platform } from 'react-native';
 import {
     signInWithAppleOnAndroid,
     signInWithAppleOnIos,

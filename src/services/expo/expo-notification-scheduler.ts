@@ -1,6 +1,3 @@
-import { Mutex } from 'async-mutex';
-import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import {
     CHECK_IN_CATEGORY_ID,
     CONFIRM_ACTION_ID,
@@ -11,6 +8,9 @@ import type {
     NotificationPermissions,
     NotificationScheduler,
 } from '@/src/services/notification-scheduler';
+import { Mutex } from 'async-mutex';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import {
     createChannels,
     hasBlockedUrgentChannel,

@@ -1,11 +1,11 @@
-import * as Notifications from 'expo-notifications';
-import * as TaskManager from 'expo-task-manager';
 import { CONFIRM_ACTION_ID } from '@/server/src/push/notification-content';
 import type {
     ConfirmAction,
     PushGateway,
     Unsubscribe,
 } from '@/src/services/push-gateway';
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
 
 const TASK_NAME = 'notification-event';
 const PUSH_TOKEN_TIMEOUT_MS = 10_000;

@@ -1,7 +1,7 @@
+import type { SystemActions } from '@/src/services/system-actions';
 import * as Linking from 'expo-linking';
 import * as SMS from 'expo-sms';
 import { Appearance, Share } from 'react-native';
-import type { SystemActions } from '@/src/services/system-actions';
 
 export function createExpoSystemActions(): SystemActions {
     return {

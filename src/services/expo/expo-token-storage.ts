@@ -1,6 +1,6 @@
+import type { Session, TokenStorage } from '@/src/services/token-storage';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import type { Session, TokenStorage } from '@/src/services/token-storage';
 
 const SESSION_KEY = 'munan.session';
 

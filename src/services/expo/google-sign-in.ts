@@ -1,5 +1,5 @@
-import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { exchangeGoogleCode } from '@/src/api/generated/client';
+import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import {
     APP_CALLBACK_URL,
     authorizeInBrowser,

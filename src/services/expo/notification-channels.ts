@@ -1,3 +1,4 @@
+import type { ChannelId } from '@/src/services/notification-scheduler';
 import {
     AndroidImportance,
     AndroidNotificationVisibility,
@@ -5,7 +6,6 @@ import {
     setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { ChannelId } from '@/src/services/notification-scheduler';
 
 // Android fixes the importance and sound of a channel when it is first
 // created. Changing them for existing installations requires a new channel id.
