@@ -1,0 +1,66 @@
+import { restoreSession } from '@/src/features/auth/session';
+import { syncNotifications } from '@/src/features/notifications/notification-sync';
+import { i18n } from '@/src/i18n/i18n';
+import type { LocalNotification } from '@/src/services/notification-scheduler';
+import type { ConfirmAction } from '@/src/services/push-gateway';
+import type { Services } from '@/src/services/services';
+import { useAuthStore } from '@/src/stores/auth-store';
+import { useCheckInQueueStore } from '@/src/stores/check-in-queue-store';
+import { Mutex } from 'async-mutex';
+import { enqueueCheckIn, flushCheckInQueue } from './check-in-queue';
+
+const FAILURE_NOTIFICATION_ID = 'check_in_failed';
+const FAILURE_NOTIFICATION_DELAY_MS = 20_000;
+
+// A duplicate delivery waits for the first, which keeps its task alive.
+const actionMutex = new Mutex();
+
+function buildFailureNotification(): LocalNotification {
+    return {
+        id: FAILURE_NOTIFICATION_ID,
+        title: i18n.t('notifications.failureTitle'),
+        body: i18n.t('notifications.failureBody'),
+        channelId: 'alerts',
+        hasConfirmAction: false,
+        triggerAtMs: Date.now() + FAILURE_NOTIFICATION_DELAY_MS,
+    };
+}
+
+/** Checks in from a notification's Confirm button. Needs no React tree. */
+export function handleConfirmAction(
+    services: Services,
+    { notificationId }: ConfirmAction,
+): Promise<void> {
+    const scheduler = services.notificationScheduler;
+    return actionMutex.runExclusive(async () => {
+        await restoreSession(services);
+        const { lastActionNotificationId, lastRecordedAtMs } =
+            useCheckInQueueStore.getState();
+        if (notificationId === lastActionNotificationId) {
+            return;
+        }
+
+        // The process can be frozen at any moment, so the failure notification
+        // is scheduled first and removed on success.
+        await Promise.allSettled([
+            scheduler.schedule(buildFailureNotification()),
+            scheduler.remove(notificationId),
+        ]);
+        if (useAuthStore.getState().status === 'signed_out') {
+            return;
+        }
+        await enqueueCheckIn('notification');
+        useCheckInQueueStore.setState({
+            lastActionNotificationId: notificationId,
+        });
+        await flushCheckInQueue();
+
+        const isRecorded =
+            useCheckInQueueStore.getState().lastRecordedAtMs !==
+            lastRecordedAtMs;
+        if (isRecorded) {
+            await scheduler.remove(FAILURE_NOTIFICATION_ID);
+            await syncNotifications(scheduler);
+        }
+    });
+}

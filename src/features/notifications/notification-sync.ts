@@ -1,0 +1,86 @@
+import { getCachedUser } from '@/src/features/user/user-cache';
+import type {
+    LocalNotification,
+    NotificationScheduler,
+} from '@/src/services/notification-scheduler';
+import { useAuthStore } from '@/src/stores/auth-store';
+import { useCheckInQueueStore } from '@/src/stores/check-in-queue-store';
+import { useNotificationStore } from '@/src/stores/notification-store';
+import { focusManager } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import {
+    buildLocalNotifications,
+    getNotificationLabels,
+} from './local-notifications';
+
+// Covers the error of the clock offset.
+const DUE_TOLERANCE_MS = 10_000;
+
+const schedulerMutex = new Mutex();
+
+/**
+ * The server stops listing a notification once it is due. That is no change:
+ * rescheduling for it would cancel an alarm that is about to fire.
+ */
+function hasScheduleChanged(notifications: LocalNotification[]): boolean {
+    const listedIds = new Set(notifications.map(({ id }) => id));
+    const expectedNotifications = useNotificationStore
+        .getState()
+        .scheduledNotifications.filter(
+            ({ id, triggerAtMs }) =>
+                listedIds.has(id) ||
+                triggerAtMs > Date.now() + DUE_TOLERANCE_MS,
+        );
+    return (
+        JSON.stringify(notifications) !== JSON.stringify(expectedNotifications)
+    );
+}
+
+/**
+ * Schedules the cached user's notifications on this device. `isForced` does so
+ * for an unchanged schedule too, in case the operating system dropped it.
+ */
+export function syncNotifications(
+    scheduler: NotificationScheduler,
+    { isForced }: { isForced: boolean } = { isForced: false },
+): Promise<void> {
+    return schedulerMutex.runExclusive(async () => {
+        const user = getCachedUser();
+        if (!user || !useAuthStore.getState().session) {
+            return;
+        }
+        // Rescheduling would remove "Open app to confirm" before it is read.
+        if (
+            useCheckInQueueStore.getState().queuedCheckIn &&
+            !focusManager.isFocused()
+        ) {
+            return;
+        }
+        const notifications = buildLocalNotifications(user);
+        if (!isForced && !hasScheduleChanged(notifications)) {
+            return;
+        }
+        await scheduler.configure(getNotificationLabels());
+        // Presented notifications belong to a cycle that has ended.
+        if (user.status === 'ok' || user.status === 'paused') {
+            await scheduler.dismissAll();
+        }
+        // An outdated cache still lists notifications that have already fired.
+        await scheduler.replaceSchedule(
+            notifications.filter(({ triggerAtMs }) => triggerAtMs > Date.now()),
+        );
+        useNotificationStore.setState({
+            scheduledNotifications: notifications,
+        });
+    });
+}
+
+export function clearNotifications(
+    scheduler: NotificationScheduler,
+): Promise<void> {
+    return schedulerMutex.runExclusive(async () => {
+        await scheduler.replaceSchedule([]);
+        await scheduler.dismissAll();
+        useNotificationStore.setState({ scheduledNotifications: [] });
+    });
+}
