@@ -1,4 +1,4 @@
-import { httpClient } from '@/src/api/http-client';
+import { sendRequest } from '@/src/api/http-client';
 import type { ProviderName } from '@/src/services/identity-provider';
 import { useEffect, useState } from 'react';
 
@@ -15,15 +15,23 @@ export interface SentMessages {
     }[];
 }
 
-export async function createIdToken(
+export function createIdToken(
     provider: ProviderName,
     subject: string,
 ): Promise<{ idToken: string; nonce: string }> {
-    return (await httpClient.post('/dev/id-token', { provider, subject })).data;
+    return sendRequest({
+        method: 'POST',
+        url: '/dev/id-token',
+        data: { provider, subject },
+    });
 }
 
-export async function advanceClock(advanceMinutes: number): Promise<void> {
-    await httpClient.post('/dev/clock', { advanceMinutes });
+export function advanceClock(advanceMinutes: number): Promise<void> {
+    return sendRequest({
+        method: 'POST',
+        url: '/dev/clock',
+        data: { advanceMinutes },
+    });
 }
 
 /** Polls what the dev server's loopback gateways have received. */
@@ -31,8 +39,8 @@ export function useSentMessages(): SentMessages | undefined {
     const [messages, setMessages] = useState<SentMessages>();
     useEffect(() => {
         function fetchMessages(): void {
-            httpClient.get<SentMessages>('/dev/sent-messages').then(
-                (response) => setMessages(response.data),
+            sendRequest<SentMessages>({ url: '/dev/sent-messages' }).then(
+                setMessages,
                 () => setMessages(undefined),
             );
         }

@@ -212,7 +212,7 @@ export const en = {
         title: 'My <em>info</em>',
         message:
             'Your relatives see this in every text, so they know who it is about.',
-        preview: 'Texts show you as {{name}} ({{phone}}).',
+        preview: 'Texts show you as\n{{name}} ({{phone}})',
         privacy: 'The middle of your number is always hidden in texts.',
         saveAndContinue: 'Save and continue',
         saved: 'Saved: {{name}}, {{phone}}',
@@ -295,6 +295,10 @@ export const en = {
         createMessage:
             'Invite the people you look after, and see who has checked in.',
         nameLabel: 'Group name',
+        namePlaceholder: 'For example, Kim family',
+        inviteHint: 'Each person joins with their own code.',
+        statusHint: 'You see their status and last check-in.',
+        privacyHint: 'Their number and relatives stay private.',
         ownerNote:
             'Texts go to relatives only. To get one, ask the member to add you as a relative.',
         memberNote:
@@ -362,6 +366,8 @@ export const en = {
     joinGroup: {
         title: 'Join with <em>your code</em>',
         hint: 'Ask the group’s owner for an 8-character code.',
+        previewHint: 'You see the group and who invited you before you join.',
+        leaveHint: 'You can leave at any time.',
         wrongLength: 'A code has 8 letters and digits.',
         checkCode: 'Check code',
         invitedYou: 'invited you',

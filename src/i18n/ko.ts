@@ -213,7 +213,7 @@ export const ko: WithoutSingular<typeof en> = {
     myInfo: {
         title: '내 <em>정보</em>',
         message: '누구 소식인지 알 수 있게 보호자가 받는 문자에 들어가요.',
-        preview: '문자에는 {{name}}({{phone}})님으로 나와요.',
+        preview: '문자에는 이렇게 나와요.\n{{name}}({{phone}})',
         privacy: '문자에서 번호 가운데 자리는 항상 가려져요.',
         saveAndContinue: '저장하고 계속하기',
         saved: '저장했어요: {{name}}, {{phone}}',
@@ -293,6 +293,10 @@ export const ko: WithoutSingular<typeof en> = {
         createTitle: '<em>그룹 이름</em>을 정해 주세요',
         createMessage: '돌보는 분들을 초대하고 안부를 한눈에 살펴보세요.',
         nameLabel: '그룹 이름',
+        namePlaceholder: '예: 우리 가족',
+        inviteHint: '한 분씩 코드를 받아 참여해요.',
+        statusHint: '상태와 마지막 확인 시각이 보여요.',
+        privacyHint: '전화번호와 보호자는 보이지 않아요.',
         ownerNote:
             '문자는 보호자에게만 가요. 문자를 받으시려면 보호자로 등록해 달라고 부탁해 주세요.',
         memberNote:
@@ -359,6 +363,8 @@ export const ko: WithoutSingular<typeof en> = {
     joinGroup: {
         title: '<em>초대 코드</em>로 참여해요',
         hint: '그룹장에게 받은 8자리 코드를 입력해 주세요.',
+        previewHint: '참여하기 전에 그룹과 초대한 분을 확인할 수 있어요.',
+        leaveHint: '언제든지 나올 수 있어요.',
         wrongLength: '코드는 영문과 숫자 8자리예요.',
         checkCode: '코드 확인',
         invitedYou: '초대한 분',

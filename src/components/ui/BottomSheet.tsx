@@ -123,7 +123,12 @@ export function BottomSheet({
                                 </Text>
                             </View>
                             {message !== undefined && (
-                                <Text color='textSecondary'>{message}</Text>
+                                <Text
+                                    color='textSecondary'
+                                    style={styles.message}
+                                >
+                                    {message}
+                                </Text>
                             )}
                             {children}
                         </ScrollView>
@@ -147,5 +152,6 @@ const styles = StyleSheet.create({
     dragArea: { height: 32, alignItems: 'center', paddingTop: 10 },
     handle: { width: 40, height: 5, borderRadius: radii.pill, opacity: 0.5 },
     content: { gap: GAP, paddingHorizontal: GUTTER },
+    message: { marginBottom: 4 },
     header: { flexDirection: 'row', alignItems: 'center', gap: GAP },
 });

@@ -60,7 +60,12 @@ export function EmptyState({
                         />
                     ))}
                 </Circle>
-                <Text role='heading' variant='heading' isCentered>
+                <Text
+                    role='heading'
+                    variant='heading'
+                    isCentered
+                    style={styles.title}
+                >
                     {title}
                 </Text>
                 <Text color='textSecondary' isCentered style={styles.message}>
@@ -76,5 +81,6 @@ const styles = StyleSheet.create({
     container: { flexGrow: 1, justifyContent: 'center' },
     card: { gap: GAP, padding: 22 },
     illustration: { alignSelf: 'center', marginVertical: 8 },
+    title: { paddingHorizontal: 16 },
     message: { marginTop: -4, marginBottom: 6 },
 });

@@ -60,11 +60,16 @@ export function OptionGrid<Value>({
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+    grid: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        rowGap: 10,
+        columnGap: '3%',
+    },
     option: {
         flexGrow: 1,
         flexShrink: 1,
-        minWidth: '48%',
+        minWidth: '48.4%',
         minHeight: 52,
         flexDirection: 'row',
         alignItems: 'center',

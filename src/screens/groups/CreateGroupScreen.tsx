@@ -4,6 +4,7 @@ import { NameField } from '@/src/components/form/NameField';
 import { submitForm } from '@/src/components/form/submit-form';
 import { Button } from '@/src/components/ui/Button';
 import { Heading } from '@/src/components/ui/Heading';
+import { IconList } from '@/src/components/ui/IconList';
 import { Spacer } from '@/src/components/ui/Spacer';
 import { Text } from '@/src/components/ui/Text';
 import { addGroup } from '@/src/features/groups/group-actions';
@@ -39,7 +40,19 @@ export function CreateGroupScreen({
         >
             <Heading>{t('groups.createTitle')}</Heading>
             <Text color='textSecondary'>{t('groups.createMessage')}</Text>
-            <NameField label={t('groups.nameLabel')} autoFocus />
+            <NameField
+                label={t('groups.nameLabel')}
+                placeholder={t('groups.namePlaceholder')}
+                autoFocus
+            />
+            <IconList
+                tone='primary'
+                items={[
+                    { icon: 'key', text: t('groups.inviteHint') },
+                    { icon: 'eye', text: t('groups.statusHint') },
+                    { icon: 'lock-closed', text: t('groups.privacyHint') },
+                ]}
+            />
             <Spacer />
             <RelativesOnlyNotice role='owner' />
         </FormScreen>

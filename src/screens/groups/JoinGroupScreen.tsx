@@ -6,7 +6,7 @@ import { submitForm } from '@/src/components/form/submit-form';
 import { Button } from '@/src/components/ui/Button';
 import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { Heading } from '@/src/components/ui/Heading';
-import { Text } from '@/src/components/ui/Text';
+import { IconList } from '@/src/components/ui/IconList';
 import { joinGroup } from '@/src/features/groups/group-actions';
 import { useInviteQuery } from '@/src/features/groups/group-queries';
 import { useUserQuery } from '@/src/features/user/use-user-query';
@@ -85,9 +85,14 @@ export function JoinGroupScreen({
                     <RelativesOnlyNotice role='member' />
                 </>
             ) : (
-                <Text variant='caption' color='textSecondary'>
-                    {t('joinGroup.hint')}
-                </Text>
+                <IconList
+                    tone='info'
+                    items={[
+                        { icon: 'key', text: t('joinGroup.hint') },
+                        { icon: 'eye', text: t('joinGroup.previewHint') },
+                        { icon: 'exit', text: t('joinGroup.leaveHint') },
+                    ]}
+                />
             )}
         </FormScreen>
     );

@@ -21,8 +21,8 @@ import { RecipientsCard } from './RecipientsCard';
 import { ResolutionCard } from './ResolutionCard';
 import { StatusHero, UnknownStatusHero } from './StatusHero';
 
-// The screen's padding, the tab bar and the first card.
-const RESERVED_HEIGHT = 186;
+// The screen's padding, the tab bar, one card and the top edge of the next.
+const RESERVED_HEIGHT = 202;
 
 export function HomeScreen(): ReactElement {
     const userQuery = useUserQuery();
@@ -37,6 +37,11 @@ export function HomeScreen(): ReactElement {
     const relatives = relativesQuery.data;
     const openAlert = user?.status === 'alerted' ? user.lastAlert : null;
 
+    // Notices never affect this height, so Confirm stays put. In an emergency
+    // Confirm yields its space to Call 119 and the state of each text.
+    const topHeight =
+        openAlert?.kind === 'emergency' ? 0 : safeHeight - RESERVED_HEIGHT;
+
     async function refreshHome(): Promise<void> {
         await flushCheckInQueue();
         await Promise.all([userQuery.refetch(), relativesQuery.refetch()]);
@@ -44,8 +49,7 @@ export function HomeScreen(): ReactElement {
 
     return (
         <Screen onRefresh={refreshHome}>
-            {/* The cards below never affect this height, so Confirm stays put. */}
-            <View style={{ gap: GAP, minHeight: safeHeight - RESERVED_HEIGHT }}>
+            <View style={{ gap: GAP, minHeight: topHeight }}>
                 <HomeHeader onGetHelp={() => setIsEmergencySheetOpen(true)} />
                 {user ? (
                     <StatusHero user={user} />
@@ -62,14 +66,18 @@ export function HomeScreen(): ReactElement {
                     alertAt={relatives?.length ? (user?.alertAt ?? null) : null}
                 />
             )}
-            {openAlert && <OpenAlertCard alert={openAlert} />}
+            {openAlert && (
+                <OpenAlertCard alert={openAlert} relatives={relatives ?? []} />
+            )}
             {!isCheckInQueued && <StaleDataNotice query={userQuery} />}
             {user?.lastAlert && <ResolutionCard alert={user.lastAlert} />}
             {user && <PermissionNotice user={user} />}
             {user && relatives && !openAlert && (
                 <>
                     <FailedSmsNotice relatives={relatives} />
-                    <NightDeadlineNotice user={user} />
+                    {relatives.length > 0 && (
+                        <NightDeadlineNotice user={user} />
+                    )}
                     <RecipientsCard user={user} relatives={relatives} />
                 </>
             )}

@@ -1,4 +1,4 @@
-import type { AlertDto } from '@/src/api/generated/client';
+import type { AlertDto, RelativeDto } from '@/src/api/generated/client';
 import { SMS_STATUS_STYLES } from '@/src/components/status-styles';
 import { Avatar } from '@/src/components/ui/Avatar';
 import { Card } from '@/src/components/ui/Card';
@@ -11,6 +11,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallButton } from './EmergencyCallButton';
 import { RecipientsRow } from './RecipientsRow';
+import { SmsComposerButton } from './SmsComposerButton';
 
 interface AlertProps {
     alert: AlertDto;
@@ -69,13 +70,24 @@ function AlertRecipients({ alert }: AlertProps): ReactElement {
 }
 
 /** Shows the actual state of each text of the open alert. */
-export function OpenAlertCard({ alert }: AlertProps): ReactElement {
+export function OpenAlertCard({
+    alert,
+    relatives,
+}: AlertProps & { relatives: RelativeDto[] }): ReactElement {
+    const isEmergency = alert.kind === 'emergency';
+    const unreachedRelatives = relatives.filter(({ id }) =>
+        alert.recipients.some(
+            ({ relativeId, status }) => relativeId === id && status !== 'sent',
+        ),
+    );
+
     return (
         <>
-            {alert.kind === 'emergency' && (
-                <EmergencyCallButton variant='danger' />
-            )}
+            {isEmergency && <EmergencyCallButton variant='danger' />}
             <AlertRecipients alert={alert} />
+            {isEmergency && unreachedRelatives.length > 0 && (
+                <SmsComposerButton relatives={unreachedRelatives} />
+            )}
         </>
     );
 }

@@ -1,3 +1,4 @@
+import { ApiError } from '@/src/api/api-error';
 import { Button } from '@/src/components/ui/Button';
 import { Heading } from '@/src/components/ui/Heading';
 import { Icon } from '@/src/components/ui/Icon';
@@ -30,7 +31,9 @@ export function SignInScreen(): ReactElement {
         } catch (error) {
             showToast(
                 'error',
-                `${t('signIn.failed')} ${getErrorMessage(error)}`,
+                error instanceof ApiError
+                    ? getErrorMessage(error)
+                    : t('signIn.failed'),
                 {
                     label: t('common.retry'),
                     onPress: () => void handleSignIn(providerName),
