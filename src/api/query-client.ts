@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type {
+    Persister,
+    PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 
 export const queryKeys = {
     user: ['user'],
@@ -11,6 +13,7 @@ export const queryKeys = {
     notificationPermissions: ['notification-permissions'],
 } as const;
 
+const STORAGE_KEY = 'munan.query-cache';
 const PERSISTED_KEYS: unknown[] = [queryKeys.user[0], queryKeys.relatives[0]];
 
 export const queryClient = new QueryClient({
@@ -21,13 +24,28 @@ export const queryClient = new QueryClient({
     },
 });
 
+/**
+ * Writes each change at once. createAsyncStoragePersister defers writes to a
+ * timer, and a background task can be killed before that timer fires.
+ */
+const persister: Persister = {
+    async persistClient(client) {
+        // On a full disk the write fails, and the cache stays in memory.
+        await Promise.allSettled([
+            AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(client)),
+        ]);
+    },
+    async restoreClient() {
+        const json = await AsyncStorage.getItem(STORAGE_KEY);
+        return json ? JSON.parse(json) : undefined;
+    },
+    removeClient: () => AsyncStorage.removeItem(STORAGE_KEY),
+};
+
 /** Stores what Home needs for a cold start without a network. */
 export const persistOptions: PersistQueryClientOptions = {
     queryClient,
-    persister: createAsyncStoragePersister({
-        storage: AsyncStorage,
-        key: 'munan.query-cache',
-    }),
+    persister,
     maxAge: Infinity,
     dehydrateOptions: {
         // The default filter drops the data of a query whose refresh failed.
