@@ -1,3 +1,6 @@
+// Expected clock times must not depend on the machine's time zone.
+process.env.TZ = 'Asia/Seoul';
+
 const sharedOptions = {
     roots: ['<rootDir>/src'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -23,7 +26,8 @@ module.exports = {
             ...sharedOptions,
             displayName: 'app',
             preset: 'jest-expo/ios',
-            testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+            roots: ['<rootDir>/src', '<rootDir>/dev/fakes'],
+            testMatch: ['**/*.test.{ts,tsx}'],
             testPathIgnorePatterns: [ADAPTER_DIRECTORY],
             setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
         },
