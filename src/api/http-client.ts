@@ -44,5 +44,9 @@ export async function sendRequest<Body>(
     if (!isSessionCurrent()) {
         throw new ApiError(`session changed during the ${config.url} request`);
     }
+    // A Wi-Fi login page answers any request with a 200 and its own HTML.
+    if (response.status !== 204 && typeof response.data !== 'object') {
+        throw new ApiError(`response body of ${config.url} is not JSON`);
+    }
     return response.data;
 }
