@@ -1,10 +1,13 @@
 import { configureHttpClient } from '@/src/api/http-client';
-import { persistOptions, queryClient } from '@/src/api/query-client';
+import { persistOptions } from '@/src/api/query-client';
 import { endSession, restoreSession } from '@/src/features/auth/session';
 import { flushCheckInQueue } from '@/src/features/check-in/check-in-queue';
 import { handleConfirmAction } from '@/src/features/check-in/confirm-action-handler';
-import { syncNotifications } from '@/src/features/notifications/notification-sync';
-import { userQueryOptions } from '@/src/features/user/user-cache';
+import {
+    startNotificationSync,
+    syncNotifications,
+} from '@/src/features/notifications/notification-sync';
+import { refetchUser } from '@/src/features/user/user-cache';
 import type { Unsubscribe } from '@/src/services/push-gateway';
 import type { Services } from '@/src/services/services';
 import { useAuthStore } from '@/src/stores/auth-store';
@@ -24,7 +27,7 @@ async function refreshSchedule(services: Services): Promise<void> {
     }
     await flushCheckInQueue();
     // Without a network the cached schedule stays in force.
-    await Promise.allSettled([queryClient.query(userQueryOptions)]);
+    await refetchUser();
     await syncNotifications(services.notificationScheduler);
 }
 
@@ -48,6 +51,7 @@ export function startRuntime({ apiUrl, services }: AppSettings): Unsubscribe {
     const subscriptions = [
         subscribeToAppState(),
         persistQueryClientSubscribe(persistOptions),
+        startNotificationSync(services.notificationScheduler),
         pushGateway.onReceive(() => refreshSchedule(services)),
         pushGateway.onAction((action) => handleConfirmAction(services, action)),
     ];

@@ -1,12 +1,14 @@
+import { queryClient, queryKeys } from '@/src/api/query-client';
 import { getCachedUser } from '@/src/features/user/user-cache';
 import type {
     LocalNotification,
     NotificationScheduler,
 } from '@/src/services/notification-scheduler';
+import type { Unsubscribe } from '@/src/services/push-gateway';
 import { useAuthStore } from '@/src/stores/auth-store';
 import { useCheckInQueueStore } from '@/src/stores/check-in-queue-store';
 import { useNotificationStore } from '@/src/stores/notification-store';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, matchQuery } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import {
     buildLocalNotifications,
@@ -36,6 +38,13 @@ function hasScheduleChanged(notifications: LocalNotification[]): boolean {
     );
 }
 
+/** Notification ids are unique to their cycle. */
+function hasCycleChanged(notifications: LocalNotification[]): boolean {
+    const { scheduledNotifications } = useNotificationStore.getState();
+    const scheduledIds = new Set(scheduledNotifications.map(({ id }) => id));
+    return !notifications.some(({ id }) => scheduledIds.has(id));
+}
+
 /**
  * Schedules the cached user's notifications on this device. `isForced` does so
  * for an unchanged schedule too, in case the operating system dropped it.
@@ -61,8 +70,9 @@ export function syncNotifications(
             return;
         }
         await scheduler.configure(getNotificationLabels());
+        const isNothingDue = user.status === 'ok' || user.status === 'paused';
         // Presented notifications belong to a cycle that has ended.
-        if (user.status === 'ok' || user.status === 'paused') {
+        if (isNothingDue && (isForced || hasCycleChanged(notifications))) {
             await scheduler.dismissAll();
         }
         // An outdated cache still lists notifications that have already fired.
@@ -73,6 +83,43 @@ export function syncNotifications(
             scheduledNotifications: notifications,
         });
     });
+}
+
+/**
+ * Syncs after each user response, which also retries a failed reschedule. It
+ * needs no render, because a response can arrive after the app has left the
+ * foreground.
+ */
+export function startNotificationSync(
+    scheduler: NotificationScheduler,
+): Unsubscribe {
+    function requestSync(): void {
+        void Promise.allSettled([syncNotifications(scheduler)]);
+    }
+
+    const unsubscribeFromCache = queryClient
+        .getQueryCache()
+        .subscribe((event) => {
+            if (
+                event.type === 'updated' &&
+                event.action.type === 'success' &&
+                matchQuery({ queryKey: queryKeys.user }, event.query)
+            ) {
+                requestSync();
+            }
+        });
+    // A check-in's response is cached while its tap still blocks the sync.
+    const unsubscribeFromQueue = useCheckInQueueStore.subscribe(
+        (state, previousState) => {
+            if (state.lastRecordedAtMs !== previousState.lastRecordedAtMs) {
+                requestSync();
+            }
+        },
+    );
+    return () => {
+        unsubscribeFromCache();
+        unsubscribeFromQueue();
+    };
 }
 
 export function clearNotifications(

@@ -14,10 +14,13 @@ export type User = Omit<UserDto, 'serverTime'>;
 
 type UserRequest = () => Promise<UserDto>;
 
+let sentMutationCount = 0;
+let cachedMutationNumber = 0;
+
 async function requestUser(request: UserRequest): Promise<User> {
     const sentAtMs = Date.now();
     const { serverTime, ...user } = await request();
-    // A Wi-Fi login page or a proxy can answer 200 with a body of its own.
+    // A proxy can answer 200 with JSON of its own.
     if (serverTime === undefined) {
         throw new ApiError('response body has no serverTime');
     }
@@ -34,11 +37,28 @@ export function getCachedUser(): User | undefined {
     return queryClient.getQueryData(userQueryOptions.queryKey);
 }
 
+/** Never rejects: after a failure the cached user remains. */
+export async function refetchUser(): Promise<void> {
+    // The cached user counts as fresh after the device clock is set back.
+    await queryClient.invalidateQueries({
+        queryKey: queryKeys.user,
+        refetchType: 'none',
+    });
+    await Promise.allSettled([queryClient.query(userQueryOptions)]);
+}
+
 /** Sends a request that changes the user, and caches its response. */
 export async function mutateUser(request: UserRequest): Promise<void> {
+    const mutationNumber = ++sentMutationCount;
     const user = await requestUser(request);
     // A poll that is still in flight may have read the user before this change.
     await queryClient.cancelQueries({ queryKey: queryKeys.user });
+    // Responses arrived out of order, so either one can be the outdated one.
+    if (mutationNumber < cachedMutationNumber) {
+        await refetchUser();
+        return;
+    }
+    cachedMutationNumber = mutationNumber;
     queryClient.setQueryData(userQueryOptions.queryKey, user);
 }
 
