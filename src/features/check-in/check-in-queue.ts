@@ -90,6 +90,22 @@ export function flushCheckInQueue(): Promise<void> {
     });
 }
 
+/**
+ * Runs `recordCheckIn` in place of the queued tap, so that the tap cannot reach
+ * the server after it. The tap stays queued when `recordCheckIn` rejects.
+ */
+export function supersedeQueuedCheckIn(
+    recordCheckIn: () => Promise<void>,
+): Promise<void> {
+    return flushMutex.runExclusive(async () => {
+        const { queuedCheckIn } = useCheckInQueueStore.getState();
+        await recordCheckIn();
+        if (queuedCheckIn) {
+            dequeueCheckIn(queuedCheckIn);
+        }
+    });
+}
+
 export async function submitButtonCheckIn(): Promise<void> {
     await enqueueCheckIn('button');
     await flushCheckInQueue();

@@ -54,6 +54,11 @@ export function handleConfirmAction(
             lastActionNotificationId: notificationId,
         });
         await flushCheckInQueue();
+        // A 401 has ended the session and cleared every notification.
+        if (useAuthStore.getState().status === 'signed_out') {
+            await scheduler.schedule(buildFailureNotification());
+            return;
+        }
 
         const isRecorded =
             useCheckInQueueStore.getState().lastRecordedAtMs !==

@@ -1,5 +1,5 @@
 import { pauseSchedule } from '@/src/api/generated/client';
-import { discardQueuedCheckIn } from '@/src/features/check-in/check-in-queue';
+import { supersedeQueuedCheckIn } from '@/src/features/check-in/check-in-queue';
 import { getServerNowMs } from '@/src/features/time/server-clock';
 import { mutateUser } from '@/src/features/user/user-cache';
 import { addDays } from 'date-fns/addDays';
@@ -13,10 +13,11 @@ export function computeResumeTime(dayCount: number | null): string | null {
         : addDays(getServerNowMs(), dayCount).toISOString();
 }
 
-export async function pauseCheckIns(dayCount: number | null): Promise<void> {
-    await mutateUser(() =>
-        pauseSchedule({ resumeAt: computeResumeTime(dayCount) }),
+/** A pause records a check-in. Sent later, a queued tap would end the pause. */
+export function pauseCheckIns(dayCount: number | null): Promise<void> {
+    return supersedeQueuedCheckIn(() =>
+        mutateUser(() =>
+            pauseSchedule({ resumeAt: computeResumeTime(dayCount) }),
+        ),
     );
-    // The pause recorded a check-in. Sent later, an older tap would end it.
-    discardQueuedCheckIn();
 }
