@@ -20,6 +20,8 @@ export function formatPhoneInput(text: string): string {
  */
 export function formatPhoneEdit(previousText: string, text: string): string {
     const isEditAtEnd =
-        text.startsWith(previousText) || previousText.startsWith(text);
+        text.startsWith(previousText) ||
+        previousText.startsWith(text) ||
+        text.at(-1) !== previousText.at(-1);
     return isEditAtEnd ? formatPhoneInput(text) : text;
 }
