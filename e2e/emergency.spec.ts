@@ -1,0 +1,73 @@
+import { expect, type Page } from '@playwright/test';
+import assert from 'node:assert';
+import { signIn } from './support/actions';
+import { formatSmsTime } from './support/clock';
+import { test } from './support/fixtures';
+import { getButton, getHeading, getText } from './support/locators';
+import {
+    INTRO_SMS,
+    listReceivedSms,
+    SMS_PREFIX,
+} from './support/sent-messages';
+
+async function startCountdown(page: Page): Promise<void> {
+    await getButton(page, 'Get help').click();
+    await getButton(page, 'Text my relatives now').click();
+}
+
+test('Get help texts every relative', async ({ page, account }) => {
+    const minjun = await account.addRelative('Minjun');
+    const jiwoo = await account.addRelative('Jiwoo');
+    await signIn(page, account);
+
+    await startCountdown(page);
+
+    await expect(getText(page, 'Help requested')).toBeVisible();
+    await expect(getText(page, 'Sent')).toHaveCount(2);
+    const { lastAlert } = await account.getUser();
+    assert(lastAlert, 'lastAlert is null after Get help');
+    const expectedSms = [
+        INTRO_SMS,
+        `${SMS_PREFIX} asked for help at ${formatSmsTime(lastAlert.openedAt)}. Please call them now.`,
+    ];
+    expect(await listReceivedSms(account, minjun)).toEqual(expectedSms);
+    expect(await listReceivedSms(account, jiwoo)).toEqual(expectedSms);
+});
+
+test('cancelling the countdown sends nothing', async ({ page, account }) => {
+    const relative = await account.addRelative('Minjun');
+    await page.clock.install();
+    await signIn(page, account);
+    await getButton(page, 'Get help').click();
+    const startButton = getButton(page, 'Text my relatives now');
+    // Once the sheet has opened, pause the page's timers, so that the countdown
+    // cannot end before Cancel on a slow machine.
+    await startButton.click({ trial: true });
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await startButton.click();
+
+    await getButton(page, 'Cancel').click();
+    // Twice the countdown's duration.
+    await page.clock.runFor(10_000);
+    // Close is disabled while a request for help is in flight.
+    await getButton(page, 'Close').click();
+
+    await expect(getHeading(page, 'Tap Confirm to start')).toBeVisible();
+    expect(await listReceivedSms(account, relative)).toEqual([INTRO_SMS]);
+});
+
+test('Get help offers the phone’s own texts when offline', async ({
+    page,
+    context,
+    account,
+}) => {
+    await account.addRelative('Minjun');
+    await signIn(page, account);
+    await expect(getButton(page, /^Minjun/)).toBeVisible();
+    await context.setOffline(true);
+
+    await startCountdown(page);
+
+    await expect(getText(page, /^The text didn’t go out/)).toBeVisible();
+    await expect(getButton(page, 'Text from my phone')).toBeVisible();
+});
