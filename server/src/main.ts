@@ -14,7 +14,11 @@ await runCommand(async () => {
             settings,
             clock: new SystemClock(),
             providerEndpoints: PROVIDER_ENDPOINTS,
-            logDestination: destination({ sync: false }),
+            logDestination: destination({
+                sync: false,
+                minLength: 4096,
+                periodicFlush: 200,
+            }),
         }),
     );
     // Exiting through process.exit lets pino flush its buffer.

@@ -37,6 +37,10 @@ export class LoopbackSmtpGateway {
 
     /** Listens on an ephemeral port, and on the same one after `stop`. */
     async start(): Promise<void> {
+        if (this.server) {
+            return;
+        }
+
         this.server = new SMTPServer({
             authOptional: true,
             disabledCommands: ['STARTTLS'],

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { addMilliseconds, MINUTE_MS } from '../common/time.js';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../common/time.js';
 import type { Transaction } from '../database/database.js';
 import type { Alert, Relative } from '../database/schema/index.js';
 import { buildStoppedTimer } from '../deadlines/timer-state.js';
 import { ApiException } from '../errors/api.exception.js';
 import { RelativesRepository } from '../relatives/relatives.repository.js';
 import { ALERT_DELIVERY_WINDOW_MS } from '../sms/delivery-policy.js';
+import { SmsRepository } from '../sms/sms.repository.js';
 import { SmsService } from '../sms/sms.service.js';
 import type { UserDto } from '../users/user.dto.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -17,12 +18,16 @@ import { AlertsService } from './alerts.service.js';
 /** A repeated request within this time belongs to the same emergency. */
 const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
 
+// Bounds abuse. Real use reaches it only after 20 texts to each of 3 relatives.
+const MAX_DAILY_SMS_COUNT = 60;
+
 @Injectable()
 export class EmergencyService {
     constructor(
         private readonly clock: Clock,
         private readonly alertsRepository: AlertsRepository,
         private readonly relativesRepository: RelativesRepository,
+        private readonly smsRepository: SmsRepository,
         private readonly usersRepository: UsersRepository,
         private readonly alertsService: AlertsService,
         private readonly smsService: SmsService,
@@ -49,6 +54,12 @@ export class EmergencyService {
             if (repeatedAlert) {
                 await this.smsService.restartFailedSms(tx, repeatedAlert.id);
                 return;
+            }
+            if (await this.hasReachedDailyLimit(tx, userId)) {
+                throw new ApiException(
+                    'RATE_LIMITED',
+                    `A user can send at most ${MAX_DAILY_SMS_COUNT} emergency texts in 24 hours`,
+                );
             }
             const now = this.clock.now();
             await this.alertsService.resolveOpenAlert(tx, userId, now);
@@ -78,7 +89,7 @@ export class EmergencyService {
             relative.userId,
             ALERT_DELIVERY_WINDOW_MS,
         );
-        if (alert) {
+        if (alert && !(await this.hasReachedDailyLimit(tx, relative.userId))) {
             await this.smsService.enqueueSms(tx, [
                 {
                     relative,
@@ -88,6 +99,21 @@ export class EmergencyService {
                 },
             ]);
         }
+    }
+
+    private async hasReachedDailyLimit(
+        tx: Transaction,
+        userId: string,
+    ): Promise<boolean> {
+        const windowStart = addMilliseconds(this.clock.now(), -DAY_MS);
+        const logs = await this.smsRepository.findByUserId(tx, userId);
+        const countedLogs = logs.filter(
+            (log) =>
+                log.kind === 'emergency' &&
+                log.status !== 'failed' &&
+                log.createdAt > windowStart,
+        );
+        return countedLogs.length >= MAX_DAILY_SMS_COUNT;
     }
 
     private async findOpenEmergency(

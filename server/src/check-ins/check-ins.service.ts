@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { AlertsService } from '../alerts/alerts.service.js';
 import type { Session } from '../auth/session.js';
@@ -7,7 +8,6 @@ import type { User } from '../database/schema/index.js';
 import { buildRunningTimer } from '../deadlines/timer-state.js';
 import { RecordNotFoundException } from '../errors/api.exception.js';
 import type { UserDto } from '../users/user.dto.js';
-import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
 import type { CreateCheckInDto } from './check-in.dto.js';
 import { CheckInsRepository } from './check-ins.repository.js';
@@ -17,7 +17,6 @@ export class CheckInsService {
     constructor(
         private readonly clock: Clock,
         private readonly checkInsRepository: CheckInsRepository,
-        private readonly usersRepository: UsersRepository,
         private readonly usersService: UsersService,
         private readonly alertsService: AlertsService,
     ) {}
@@ -39,23 +38,19 @@ export class CheckInsService {
     async recordCheckIn(
         tx: Transaction,
         user: User,
-        { id, deviceId, source }: CreateCheckInDto,
+        { id = randomUUID(), deviceId, source }: CreateCheckInDto,
     ): Promise<void> {
         const now = this.clock.now();
-        const isNew = await this.checkInsRepository.insertIfNew(tx, {
-            id,
-            userId: user.id,
-            deviceId,
-            source,
-            at: now,
-        });
+        const checkIn = { id, userId: user.id, deviceId, source, at: now };
+        const isNew = await this.checkInsRepository.insertIfNew(tx, checkIn);
         if (!isNew) {
             return;
         }
-        await this.usersRepository.update(tx, user.id, {
-            lastCheckInAt: now,
-            ...buildRunningTimer(user, now),
-        });
+        await this.checkInsRepository.updateUser(
+            tx,
+            checkIn,
+            buildRunningTimer(user, now),
+        );
         if (user.status === 'alerted') {
             await this.alertsService.resolveOpenAlert(tx, user.id, now);
         }

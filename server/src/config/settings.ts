@@ -5,6 +5,7 @@ import {
     IsInt,
     IsNotEmpty,
     IsOptional,
+    IsUrl,
     Matches,
     Max,
     Min,
@@ -83,7 +84,16 @@ export class Settings extends DatabaseSettings {
     SMS_RETRY_DELAY_SECONDS: number = 60;
 
     @IsOptional()
-    @IsUrlWithScheme('https', 'http')
+    @IsUrl(
+        {
+            protocols: ['https', 'http'],
+            require_protocol: true,
+            require_tld: false,
+            allow_underscores: true,
+            disallow_auth: true,
+        },
+        { message: '$property must be an http(s) URL without credentials' },
+    )
     PUSH_GATEWAY_URL?: string;
 
     @IsOptional()

@@ -2,6 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../database/database.js';
 import {
+    bindParameter,
+    definePreparedQuery,
+} from '../database/prepared-query.js';
+import {
     type Device,
     devices,
     type User,
@@ -11,22 +15,21 @@ import {
 type SessionDevice = Pick<Device, 'id' | 'userId' | 'lastSeenAt'>;
 type PushTarget = Pick<Device, 'pushToken' | 'platform'> & { user: User };
 
+const getSessionQuery = definePreparedQuery((db) =>
+    db
+        .select({
+            id: devices.id,
+            userId: devices.userId,
+            lastSeenAt: devices.lastSeenAt,
+        })
+        .from(devices)
+        .where(eq(devices.sessionTokenHash, bindParameter('hash')))
+        .prepare('find_device_by_session'),
+);
+
 @Injectable()
 export class DevicesRepository {
-    // Prepared, because every authenticated request runs it.
-    private readonly sessionQuery;
-
-    constructor(private readonly db: Database) {
-        this.sessionQuery = db
-            .select({
-                id: devices.id,
-                userId: devices.userId,
-                lastSeenAt: devices.lastSeenAt,
-            })
-            .from(devices)
-            .where(eq(devices.sessionTokenHash, sql.placeholder('hash')))
-            .prepare('find_device_by_session');
-    }
+    constructor(private readonly db: Database) {}
 
     async insert(
         tx: Transaction,
@@ -39,7 +42,7 @@ export class DevicesRepository {
     async findBySessionTokenHash(
         hash: string,
     ): Promise<SessionDevice | undefined> {
-        const rows = await this.sessionQuery.execute({ hash });
+        const rows = await getSessionQuery(this.db).execute({ hash });
         return rows.at(0);
     }
 

@@ -1,10 +1,10 @@
+import type { UserStatus } from '../database/schema/index.js';
 import {
     type GroupDto,
     MEMBER_STATUSES,
     type MemberDto,
     type StatusCountsDto,
 } from './group.dto.js';
-import type { UserStatus } from '../database/schema/index.js';
 import type {
     JoinedGroup,
     MemberRow,

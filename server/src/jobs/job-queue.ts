@@ -46,11 +46,16 @@ export class JobQueue
     }
 
     async onModuleInit(): Promise<void> {
-        await this.boss.start();
+        await this.boss.start().catch((error: NodeJS.ErrnoException) => {
+            throw new Error(
+                `The database at DATABASE_URL must be reachable and migrated with "npm run db:migrate": ${error.message || error.code}`,
+            );
+        });
     }
 
     /** Waits for the jobs in flight. Requests in flight can still enqueue. */
     async beforeApplicationShutdown(): Promise<void> {
+        this.logger.log('Waiting for jobs in flight');
         await this.boss.stop({ close: false, timeout: SHUTDOWN_TIMEOUT_MS });
     }
 

@@ -33,8 +33,8 @@ const QUEUES: Record<QueueName, Omit<Queue, 'name'>> = {
     push: {
         notify: true,
         expireInSeconds: 60,
-        retryLimit: 3,
-        retryDelay: 10,
+        retryLimit: 6,
+        retryDelay: 2,
         retryBackoff: true,
     },
     'sms-recovery': { policy: 'short', expireInSeconds: 120 },

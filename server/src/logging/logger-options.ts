@@ -51,7 +51,7 @@ export function buildLoggerOptions(
         quietReqLogger: true,
         quietResLogger: true,
         wrapSerializers: false,
-        serializers: { err: serializeError },
+        serializers: { err: serializeError, req: () => undefined },
         customSuccessObject: (request, response, { responseTime }) =>
             summarizeRequest(request, response, responseTime),
         customErrorObject: (request, response, _error, { responseTime }) =>

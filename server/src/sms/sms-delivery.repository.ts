@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { Database, type Transaction } from '../database/database.js';
+import {
+    bindParameter,
+    definePreparedQuery,
+} from '../database/prepared-query.js';
 import {
     alerts,
     relatives,
@@ -18,55 +22,67 @@ export interface SmsDelivery {
     emergencyOpenedAt: Date | null;
 }
 
+const getMarkSentQuery = definePreparedQuery((db) =>
+    db
+        .update(smsLogs)
+        .set({
+            status: 'sent',
+            sentAt: bindParameter('sentAt'),
+            attempts: bindParameter('attempts'),
+        })
+        .where(eq(smsLogs.id, bindParameter('id')))
+        .prepare('mark_sms_sent'),
+);
+
 /** The queries of one delivery attempt. */
+const getDeliveryQuery = definePreparedQuery((db) =>
+    db
+        .select({
+            log: smsLogs,
+            sender: {
+                name: users.name,
+                phone: users.phone,
+                locale: users.locale,
+            },
+            recipientPhone: relatives.phone,
+            emergencyOpenedAt: alerts.openedAt,
+        })
+        .from(smsLogs)
+        .innerJoin(users, eq(users.id, smsLogs.userId))
+        .innerJoin(relatives, eq(relatives.id, smsLogs.relativeId))
+        .leftJoin(
+            alerts,
+            and(
+                eq(alerts.userId, users.id),
+                eq(alerts.kind, 'emergency'),
+                isNull(alerts.resolvedAt),
+            ),
+        )
+        .where(
+            and(
+                eq(smsLogs.id, bindParameter('id')),
+                eq(smsLogs.phoneVersion, relatives.phoneVersion),
+            ),
+        )
+        .prepare('find_sms_delivery'),
+);
+
 @Injectable()
 export class SmsDeliveryRepository {
-    // Prepared, because a burst of alerts runs it once per text.
-    private readonly deliveryQuery;
-
-    constructor(private readonly db: Database) {
-        this.deliveryQuery = db
-            .select({
-                log: smsLogs,
-                sender: {
-                    name: users.name,
-                    phone: users.phone,
-                    locale: users.locale,
-                },
-                recipientPhone: relatives.phone,
-                emergencyOpenedAt: alerts.openedAt,
-            })
-            .from(smsLogs)
-            .innerJoin(users, eq(users.id, smsLogs.userId))
-            .innerJoin(relatives, eq(relatives.id, smsLogs.relativeId))
-            .leftJoin(
-                alerts,
-                and(
-                    eq(alerts.userId, users.id),
-                    eq(alerts.kind, 'emergency'),
-                    isNull(alerts.resolvedAt),
-                ),
-            )
-            .where(
-                and(
-                    eq(smsLogs.id, sql.placeholder('id')),
-                    eq(smsLogs.phoneVersion, relatives.phoneVersion),
-                ),
-            )
-            .prepare('find_sms_delivery');
-    }
+    constructor(private readonly db: Database) {}
 
     async findDelivery(id: string): Promise<SmsDelivery | undefined> {
-        const rows = await this.deliveryQuery.execute({ id });
+        const rows = await getDeliveryQuery(this.db).execute({ id });
         return rows.at(0);
     }
 
     /** Overwrites `cancelled`, because a text in flight cannot be recalled. */
     async markSent(log: SmsLog, sentAt: Date): Promise<void> {
-        await this.db
-            .update(smsLogs)
-            .set({ status: 'sent', sentAt, attempts: log.attempts + 1 })
-            .where(eq(smsLogs.id, log.id));
+        await getMarkSentQuery(this.db).execute({
+            id: log.id,
+            sentAt,
+            attempts: log.attempts + 1,
+        });
     }
 
     async markIntroSent(log: SmsLog, introSentAt: Date): Promise<void> {

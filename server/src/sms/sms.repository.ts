@@ -11,6 +11,8 @@ import {
     users,
 } from '../database/schema/index.js';
 
+export type QueuedSms = Pick<SmsLog, 'id' | 'attempts' | 'kind'>;
+
 /** Selects the ids of open alerts' texts that the gateway has yet to accept. */
 function selectAwaitingGateway(
     tx: Transaction,
@@ -54,8 +56,12 @@ export class SmsRepository {
             .orderBy(smsLogs.sequenceNumber);
     }
 
-    findQueued(tx: Transaction): Promise<SmsLog[]> {
-        return tx.select().from(smsLogs).where(eq(smsLogs.status, 'queued'));
+    findQueued(tx: Transaction): Promise<QueuedSms[]> {
+        const { id, attempts, kind } = smsLogs;
+        return tx
+            .select({ id, attempts, kind })
+            .from(smsLogs)
+            .where(eq(smsLogs.status, 'queued'));
     }
 
     cancelByUserIds(

@@ -3,10 +3,12 @@ import { Clock } from '../common/clock.js';
 import { addMilliseconds } from '../common/time.js';
 import type { Transaction } from '../database/database.js';
 import { TransactionRunner } from '../database/transaction-runner.js';
-import type { Relative, SmsKind, SmsLog } from '../database/schema/index.js';
+import type { Relative, SmsKind } from '../database/schema/index.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { ALERT_DELIVERY_WINDOW_MS } from './delivery-policy.js';
-import { SmsRepository } from './sms.repository.js';
+import { type QueuedSms, SmsRepository } from './sms.repository.js';
+
+const RECOVERY_BATCH_SIZE = 1000;
 
 const PRIORITY_BY_KIND: Record<SmsKind, number> = {
     emergency: 3,
@@ -54,7 +56,7 @@ export class SmsService {
     /** Enqueues the next attempt of each log, unless that attempt has a live job. */
     async enqueueAttempts(
         tx: Transaction,
-        logs: SmsLog[],
+        logs: QueuedSms[],
         delaySeconds = 0,
     ): Promise<void> {
         await this.jobQueue.enqueueJobs(
@@ -79,14 +81,19 @@ export class SmsService {
      * to every queued text that lacks one.
      */
     async recoverUnsentSms(): Promise<void> {
-        await this.transactionRunner.runTransaction(async (tx) => {
+        const logs = await this.transactionRunner.runTransaction(async (tx) => {
             await this.smsRepository.requeueGatewayFailures(
                 tx,
                 this.getDeliveryWindowStart(),
             );
-            const logs = await this.smsRepository.findQueued(tx);
-            await this.enqueueAttempts(tx, logs);
+            return this.smsRepository.findQueued(tx);
         });
+        while (logs.length > 0) {
+            const batch = logs.splice(0, RECOVERY_BATCH_SIZE);
+            await this.transactionRunner.runTransaction((tx) =>
+                this.enqueueAttempts(tx, batch),
+            );
+        }
     }
 
     /** Counts the texts of open alerts that have waited over `maxDelayMs`. */

@@ -1,10 +1,14 @@
 import { Injectable } from '@nestjs/common';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import type {
     AlertWithSmsLogs,
     NamedRelative,
 } from '../alerts/alert.mapper.js';
 import { Database, type Transaction } from '../database/database.js';
+import {
+    bindParameter,
+    definePreparedQuery,
+} from '../database/prepared-query.js';
 import {
     alerts,
     relatives,
@@ -18,40 +22,44 @@ export interface UserOverview extends User {
     alerts: AlertWithSmsLogs[];
 }
 
+const getOverviewQuery = definePreparedQuery((db) =>
+    db.query.users
+        .findFirst({
+            where: eq(users.id, bindParameter('id')),
+            with: {
+                relatives: {
+                    columns: { id: true, name: true, phoneVersion: true },
+                    orderBy: relatives.sequenceNumber,
+                },
+                alerts: {
+                    orderBy: desc(alerts.sequenceNumber),
+                    limit: 1,
+                    with: { smsLogs: true },
+                },
+            },
+        })
+        .prepare('find_user_overview'),
+);
+
+const getLockQuery = definePreparedQuery((db) =>
+    db
+        .select()
+        .from(users)
+        .where(eq(users.id, bindParameter('id')))
+        .for('update')
+        .prepare('lock_user'),
+);
+
 @Injectable()
 export class UsersRepository {
-    // Prepared, because every open app polls it.
-    private readonly overviewQuery;
-
-    constructor(db: Database) {
-        this.overviewQuery = db.query.users
-            .findFirst({
-                where: eq(users.id, sql.placeholder('id')),
-                with: {
-                    relatives: {
-                        columns: { id: true, name: true, phoneVersion: true },
-                        orderBy: relatives.sequenceNumber,
-                    },
-                    alerts: {
-                        orderBy: desc(alerts.sequenceNumber),
-                        limit: 1,
-                        with: { smsLogs: true },
-                    },
-                },
-            })
-            .prepare('find_user_overview');
-    }
+    constructor(private readonly db: Database) {}
 
     findOverview(id: string): Promise<UserOverview | undefined> {
-        return this.overviewQuery.execute({ id });
+        return getOverviewQuery(this.db).execute({ id });
     }
 
     async findAndLock(tx: Transaction, id: string): Promise<User | undefined> {
-        const rows = await tx
-            .select()
-            .from(users)
-            .where(eq(users.id, id))
-            .for('update');
+        const rows = await getLockQuery(tx).execute({ id });
         return rows.at(0);
     }
 
