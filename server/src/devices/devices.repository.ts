@@ -27,6 +27,19 @@ const getSessionQuery = definePreparedQuery((db) =>
         .prepare('find_device_by_session'),
 );
 
+const getPushTargetQuery = definePreparedQuery((db) =>
+    db
+        .select({
+            pushToken: devices.pushToken,
+            platform: devices.platform,
+            user: users,
+        })
+        .from(devices)
+        .innerJoin(users, eq(users.id, devices.userId))
+        .where(eq(devices.id, bindParameter('id')))
+        .prepare('find_push_target'),
+);
+
 @Injectable()
 export class DevicesRepository {
     constructor(private readonly db: Database) {}
@@ -59,15 +72,7 @@ export class DevicesRepository {
     }
 
     async findPushTarget(id: string): Promise<PushTarget | undefined> {
-        const rows = await this.db
-            .select({
-                pushToken: devices.pushToken,
-                platform: devices.platform,
-                user: users,
-            })
-            .from(devices)
-            .innerJoin(users, eq(users.id, devices.userId))
-            .where(eq(devices.id, id));
+        const rows = await getPushTargetQuery(this.db).execute({ id });
         return rows.at(0);
     }
 

@@ -11,7 +11,14 @@ import {
     users,
 } from '../database/schema/index.js';
 
-export type QueuedSms = Pick<SmsLog, 'id' | 'attempts' | 'kind'>;
+const QUEUED_SMS_COLUMNS = {
+    id: smsLogs.id,
+    attempts: smsLogs.attempts,
+    kind: smsLogs.kind,
+};
+
+/** What a job needs to know of its text. */
+export type QueuedSms = Pick<SmsLog, keyof typeof QUEUED_SMS_COLUMNS>;
 
 /** Selects the ids of open alerts' texts that the gateway has yet to accept. */
 function selectAwaitingGateway(
@@ -43,8 +50,8 @@ export class SmsRepository {
     insertMany(
         tx: Transaction,
         rows: (typeof smsLogs.$inferInsert)[],
-    ): Promise<SmsLog[]> {
-        return tx.insert(smsLogs).values(rows).returning();
+    ): Promise<QueuedSms[]> {
+        return tx.insert(smsLogs).values(rows).returning(QUEUED_SMS_COLUMNS);
     }
 
     /** Oldest first. */
@@ -57,9 +64,8 @@ export class SmsRepository {
     }
 
     findQueued(tx: Transaction): Promise<QueuedSms[]> {
-        const { id, attempts, kind } = smsLogs;
         return tx
-            .select({ id, attempts, kind })
+            .select(QUEUED_SMS_COLUMNS)
             .from(smsLogs)
             .where(eq(smsLogs.status, 'queued'));
     }
@@ -81,14 +87,14 @@ export class SmsRepository {
     }
 
     /** Gives the failed texts of an alert a full set of new attempts. */
-    resetFailed(tx: Transaction, alertId: string): Promise<SmsLog[]> {
+    resetFailed(tx: Transaction, alertId: string): Promise<QueuedSms[]> {
         return tx
             .update(smsLogs)
             .set({ status: 'queued', attempts: 0 })
             .where(
                 and(eq(smsLogs.alertId, alertId), eq(smsLogs.status, 'failed')),
             )
-            .returning();
+            .returning(QUEUED_SMS_COLUMNS);
     }
 
     /** Queues the texts of open alerts that failed through a gateway fault. */

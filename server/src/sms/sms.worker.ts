@@ -29,7 +29,7 @@ import {
 
 // Each job in flight has its own SMTP connection, so no text waits between its
 // status check and its send. A send that hangs delays one worker only.
-const BATCH_SIZE = 3;
+const BATCH_SIZE = 5;
 const WORKER_COUNT = MAX_SMTP_CONNECTION_COUNT / BATCH_SIZE;
 
 const EVERY_FIVE_MINUTES = '*/5 * * * *';

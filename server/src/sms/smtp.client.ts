@@ -8,7 +8,7 @@ import { SECOND_MS } from '../common/time.js';
 import { Settings } from '../config/settings.js';
 import { formatPhoneNumber } from '../input-rules/phone-number.js';
 
-export const MAX_SMTP_CONNECTION_COUNT = 30;
+export const MAX_SMTP_CONNECTION_COUNT = 40;
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
