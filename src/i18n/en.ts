@@ -21,7 +21,7 @@ export const en = {
     time: {
         clockPattern: 'h:mm\u00A0a',
         shortDatePattern: 'MMM\u00A0d',
-        longDatePattern: 'EEEE, MMMM d',
+        longDatePattern: 'EEEE, MMM d',
         tomorrow: '{{time}} tomorrow',
         yesterday: '{{time}} yesterday',
         otherDay: '{{time}} on {{date}}',
@@ -73,6 +73,7 @@ export const en = {
         confirmHint: 'Records that you are well',
         sending: 'Sending…',
         confirmed: 'Confirmed',
+        notSent: 'Not sent',
         checkInRefused: 'That check-in wasn’t recorded. Please confirm again.',
         startMessage_one:
             'Then once every hour. We remind you before it’s due.',

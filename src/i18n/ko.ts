@@ -74,12 +74,13 @@ export const ko: WithoutSingular<typeof en> = {
         greeting: {
             morning: '좋은 아침이에요',
             afternoon: '안녕하세요',
-            evening: '편안한 밤 되세요',
+            evening: '좋은 저녁이에요',
         },
         confirm: '잘 있어요',
         confirmHint: '잘 있다고 알려요',
         sending: '보내는 중…',
         confirmed: '확인했어요',
+        notSent: '못 보냈어요',
         checkInRefused: '안부가 기록되지 않았어요. 한 번 더 눌러 주세요.',
         startMessage_other:
             '그다음부터는 {{count}}시간마다 한 번씩 누르시면 돼요. 때가 되면 미리 알려 드려요.',
@@ -141,7 +142,7 @@ export const ko: WithoutSingular<typeof en> = {
         noRelatives:
             '등록된 보호자가 없어 문자를 보낼 수 없어요. 119에는 전화하실 수 있어요.',
         offline:
-            '지금 문안에 연결되지 않아요. 전화와 휴대폰 문자는 될 수 있어요.',
+            '지금 인터넷이 연결되지 않아요. 전화나 휴대폰 문자를 이용해 보세요.',
         countdownTitle: '보호자에게 문자를 보내요',
         countdownMessage: '취소하지 않으시면 5초 뒤에 보내요.',
         failed: '문자를 보내지 못했어요. 다시 누르시거나, 휴대폰으로 직접 보내시거나, 119에 전화해 주세요.',
@@ -222,7 +223,7 @@ export const ko: WithoutSingular<typeof en> = {
         subtitle: '소식이 없으면 이분들께 문자를 보내요.',
         usage: '{{max}}명 중 {{current}}명',
         add: '보호자 등록',
-        emptyTitle: '보호자가 없어 문자를 보낼 수 없어요',
+        emptyTitle: '보호자가 없어 문자를\u00A0보낼\u00A0수\u00A0없어요',
         emptyMessage:
             '3명까지 등록할 수 있어요. 보호자는 앱이 없어도 문자를 받아요.',
         limitReached:

@@ -36,7 +36,19 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SIZE = 35;
 
-/** For titles, and for text that shares a fixed area with other controls. */
+/** Body text doubles. Headings are large already, so they grow less. */
+export function getMaxFontScale(variant: TextVariant): number {
+    return Math.min(
+        MAX_FONT_SCALE,
+        MAX_FONT_SIZE / textStyles[variant].fontSize,
+    );
+}
+
+/** For text in a control: a phone number still fits on a 320 pt screen. */
+export const CONTROL_FONT_SCALE = 1.7;
+
+/** For text in an area that cannot scroll or must leave room for Confirm. */
 export const LIMITED_FONT_SCALE = 1.3;

@@ -1,6 +1,7 @@
 import type { Tone } from '@/src/styles/colors';
 import { GAP, GUTTER, MAX_CONTENT_WIDTH, radii } from '@/src/styles/metrics';
 import { useColors } from '@/src/styles/theme';
+import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
     KeyboardAvoidingView,
@@ -117,7 +118,7 @@ export function BottomSheet({
                                 <Text
                                     role='heading'
                                     variant='figure'
-                                    maxFontSizeMultiplier={1.6}
+                                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                                 >
                                     {title}
                                 </Text>

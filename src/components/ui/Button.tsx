@@ -1,6 +1,7 @@
 import type { ColorName } from '@/src/styles/colors';
 import { BORDER_WIDTH, CONTROL_HEIGHT, radii } from '@/src/styles/metrics';
 import { useColors } from '@/src/styles/theme';
+import { CONTROL_FONT_SCALE } from '@/src/styles/typography';
 import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -77,7 +78,12 @@ export function Button({
             ) : (
                 iconElement
             )}
-            <Text variant='bodyBold' color={content} isCentered>
+            <Text
+                variant='bodyBold'
+                maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                color={content}
+                isCentered
+            >
                 {label}
             </Text>
         </Touchable>

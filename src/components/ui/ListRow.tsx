@@ -1,5 +1,6 @@
 import type { ColorName } from '@/src/styles/colors';
 import { CARD_PADDING, GAP } from '@/src/styles/metrics';
+import { CONTROL_FONT_SCALE } from '@/src/styles/typography';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ interface ListRowProps {
     leading: ReactNode;
     title: string;
     titleColor?: ColorName;
+    maxTitleLineCount?: number;
     subtitle?: string;
     chip?: StatusChipProps;
     /** Shown only on a row that has `onPress`. */
@@ -22,6 +24,7 @@ export function ListRow({
     leading,
     title,
     titleColor,
+    maxTitleLineCount,
     subtitle,
     chip,
     trailingIcon = 'chevron-forward',
@@ -32,11 +35,20 @@ export function ListRow({
             {leading}
             <View style={styles.body}>
                 <View style={styles.texts}>
-                    <Text variant='bodyBold' color={titleColor}>
+                    <Text
+                        variant='bodyBold'
+                        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                        color={titleColor}
+                        numberOfLines={maxTitleLineCount}
+                    >
                         {title}
                     </Text>
                     {subtitle !== undefined && (
-                        <Text variant='caption' color='textSecondary'>
+                        <Text
+                            variant='caption'
+                            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                            color='textSecondary'
+                        >
                             {subtitle}
                         </Text>
                     )}

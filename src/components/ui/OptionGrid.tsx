@@ -1,5 +1,6 @@
 import { BORDER_WIDTH, radii } from '@/src/styles/metrics';
 import { useColors } from '@/src/styles/theme';
+import { CONTROL_FONT_SCALE } from '@/src/styles/typography';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
@@ -49,7 +50,12 @@ export function OptionGrid<Value>({
                         ]}
                     >
                         {icon && <Icon name={icon} color={color} size={22} />}
-                        <Text variant='bodyBold' color={color} isCentered>
+                        <Text
+                            variant='bodyBold'
+                            maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                            color={color}
+                            isCentered
+                        >
                             {option.label}
                         </Text>
                     </Touchable>

@@ -1,8 +1,7 @@
 import type { ColorName } from '@/src/styles/colors';
 import { useColors } from '@/src/styles/theme';
 import {
-    LIMITED_FONT_SCALE,
-    MAX_FONT_SCALE,
+    getMaxFontScale,
     textStyles,
     type TextVariant,
 } from '@/src/styles/typography';
@@ -37,12 +36,10 @@ export function Text({
         <NativeText
             lineBreakStrategyIOS='hangul-word'
             aria-label={needsWordJoiners ? children : undefined}
-            maxFontSizeMultiplier={
-                variant === 'title' ? LIMITED_FONT_SCALE : MAX_FONT_SCALE
-            }
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
             style={[
                 textStyles[variant],
-                { color: colors[color], flexShrink: 1 },
+                { color: colors[color], flexShrink: 1, minWidth: 0 },
                 isCentered && { textAlign: 'center' },
                 style,
             ]}

@@ -1,6 +1,6 @@
 import { BORDER_WIDTH, CONTROL_HEIGHT, radii } from '@/src/styles/metrics';
 import { useColors } from '@/src/styles/theme';
-import { fonts, MAX_FONT_SCALE } from '@/src/styles/typography';
+import { CONTROL_FONT_SCALE, fonts } from '@/src/styles/typography';
 import {
     useState,
     type ComponentProps,
@@ -64,7 +64,7 @@ export function TextField({
                 <TextInput
                     aria-label={label}
                     autoCorrect={false}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={CONTROL_FONT_SCALE}
                     placeholderTextColor={colors.placeholder}
                     cursorColor={colors.primary}
                     onFocus={() => setIsFocused(true)}

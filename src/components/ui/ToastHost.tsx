@@ -8,6 +8,7 @@ import {
     shadows,
 } from '@/src/styles/metrics';
 import { useColors } from '@/src/styles/theme';
+import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +50,11 @@ function ToastCard({
             <Circle diameter={32} fill={colors[tone]}>
                 <Icon name={icon} color={`${tone}Tint`} />
             </Circle>
-            <Text variant='captionBold' style={styles.message}>
+            <Text
+                variant='captionBold'
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                style={styles.message}
+            >
                 {message}
             </Text>
             {action && (
@@ -61,7 +66,11 @@ function ToastCard({
                         action.onPress();
                     }}
                 >
-                    <Text variant='bodyBold' color={tone}>
+                    <Text
+                        variant='bodyBold'
+                        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                        color={tone}
+                    >
                         {action.label}
                     </Text>
                 </Touchable>

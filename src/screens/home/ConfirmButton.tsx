@@ -29,7 +29,7 @@ import { CheckMark } from './CheckMark';
 const LABEL_KEYS = {
     idle: 'home.confirm',
     sending: 'home.sending',
-    queued: 'home.confirm',
+    queued: 'home.notSent',
     recorded: 'home.confirmed',
 } as const;
 

@@ -4,6 +4,7 @@ import { Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/components/ui/use-announcement';
 import { useEmergencyCountdown } from '@/src/features/alerts/use-emergency-countdown';
 import { useColors } from '@/src/styles/theme';
+import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -24,7 +25,12 @@ export function EmergencyCountdown({
 
     return (
         <>
-            <Text color='textSecondary'>{t('emergency.countdownMessage')}</Text>
+            <Text
+                color='textSecondary'
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+                {t('emergency.countdownMessage')}
+            </Text>
             {/* Replaces the start button, so a double tap presses nothing. */}
             <Circle
                 diameter={120}

@@ -6,6 +6,7 @@ import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
 import { openEmergency } from '@/src/features/alerts/alert-actions';
 import { formatNames } from '@/src/features/relatives/format-names';
+import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,9 @@ function EmergencyMessage({
     }
     const names = relatives ? formatNames(relatives) : t('tabs.Relatives');
     return (
-        <Text color='textSecondary'>{t('emergency.message', { names })}</Text>
+        <Text color='textSecondary' maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {t('emergency.message', { names })}
+        </Text>
     );
 }
 
