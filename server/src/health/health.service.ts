@@ -28,7 +28,9 @@ export class HealthService {
         await this.healthCheckService.check([
             this.indicatorService
                 .check('database')
-                .attempt(() => this.db.execute('select 1'))
+                .attempt(async () => {
+                    await this.db.execute('select 1');
+                })
                 .withTimeout(DATABASE_TIMEOUT_MS),
         ]);
         return this.healthCheckService.check([

@@ -39,8 +39,8 @@ export class ServerProcess {
         environment: NodeJS.ProcessEnv,
     ): ServerProcess {
         const nodeArguments = packageJson.scripts['start:prod']
-            .split(' ')
-            .slice(1);
+            .replace('exec node ', '')
+            .split(' ');
         return new ServerProcess(releaseDirectory, nodeArguments, environment);
     }
 
