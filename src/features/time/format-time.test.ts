@@ -31,7 +31,7 @@ describe('formatDateTime on January 8', () => {
 
 describe('formatLongDate', () => {
     it.each([
-        ['en', 'Friday, January 8'],
+        ['en', 'Friday, Jan 8'],
         ['ko', '1월 8일 금요일'],
     ])('in %s gives "%s"', async (locale, expectedText) => {
         await i18n.changeLanguage(locale);
