@@ -27,7 +27,27 @@ async function queueCheckIn(page: Page): Promise<void> {
     await expect(getText(page, /will sync/)).toBeVisible();
 }
 
-/** The app writes its query cache to storage at most once a second. */
+async function waitForFailedRequest(page: Page, path: string): Promise<void> {
+    await page.waitForEvent(
+        'requestfailed',
+        (request) => request.url() === `${API_URL}${path}`,
+    );
+}
+
+/**
+ * Each "online" event causes one retry. After five the delay is 30 s, which is
+ * longer than the timeout of an assertion.
+ */
+async function raiseRetryDelayToMaximum(page: Page): Promise<void> {
+    for (let retryCount = 0; retryCount < 5; retryCount++) {
+        await Promise.all([
+            waitForFailedRequest(page, '/checkins'),
+            page.evaluate(() => dispatchEvent(new Event('online'))),
+        ]);
+    }
+}
+
+/** The app writes its query cache to storage asynchronously. */
 async function waitForStoredValue(page: Page, value: string): Promise<void> {
     await expect
         .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
@@ -117,6 +137,20 @@ test.describe('while the API is unreachable', () => {
 
         await expect(getText(page, 'OK')).toBeVisible();
         expect((await account.getUser()).status).toBe('ok');
+    });
+
+    test('a queued tap is sent as soon as a poll succeeds', async ({
+        page,
+        account,
+    }) => {
+        await signIn(page, account);
+        await queueCheckIn(page);
+        await raiseRetryDelayToMaximum(page);
+        await waitForFailedRequest(page, '/me');
+
+        await page.unrouteAll();
+
+        await expect(getText(page, 'OK')).toBeVisible();
     });
 
     test('a queued tap does not hold back the alert', async ({

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import assert from 'node:assert';
 import { signIn } from './support/actions';
 import { formatSmsTime } from './support/clock';
+import { API_URL } from './support/environment';
 import { test } from './support/fixtures';
 import { getButton, getHeading, getText } from './support/locators';
 import {
@@ -70,4 +71,21 @@ test('Get help offers the phone’s own texts when offline', async ({
 
     await expect(getText(page, /^The text didn’t go out/)).toBeVisible();
     await expect(getButton(page, 'Text from my phone')).toBeVisible();
+});
+
+test('a lost response does not leave a sent text shown as failed', async ({
+    page,
+    account,
+}) => {
+    await account.addRelative('Minjun');
+    await signIn(page, account);
+    await page.route(`${API_URL}/alerts`, async (route) => {
+        await route.fetch();
+        await route.abort();
+    });
+
+    await startCountdown(page);
+
+    await expect(getText(page, 'Sent')).toBeVisible();
+    await expect(getText(page, /^The text didn’t go out/)).toBeHidden();
 });

@@ -10,7 +10,7 @@ import {
     signIn,
 } from './support/actions';
 import { test } from './support/fixtures';
-import { getButton, getText } from './support/locators';
+import { getButton, getConfirmButton, getText } from './support/locators';
 import {
     buildMissedSms,
     INTRO_SMS,
@@ -75,4 +75,20 @@ test('a newcomer goes from sign-in to an alert and back with the dev panel', asy
     const expectedSms = [INTRO_SMS, buildMissedSms(lastCheckInAt)];
     expect(await listReceivedSms(account, minjun)).toEqual(expectedSms);
     expect(await listReceivedSms(account, jiwoo)).toEqual(expectedSms);
+});
+
+test('a double tap on the first Confirm keeps the notification prompt', async ({
+    page,
+    account,
+}) => {
+    await signIn(page, account);
+    await confirmCheckIn(page);
+    const allowButton = getButton(page, 'Allow notifications');
+    await expect(allowButton).toBeVisible();
+
+    // The second tap lands on the backdrop that now covers Confirm.
+    await getConfirmButton(page).click({ force: true });
+    await allowButton.click();
+
+    await expect(getButton(page, /^Notifications are off/)).toBeHidden();
 });
