@@ -52,7 +52,9 @@ export function JoinGroupScreen({
             'success',
             t('joinGroup.joined', { name: preview.groupName }),
         );
-        navigation.popTo('Tabs', { screen: 'Groups' });
+        if (navigation.isFocused()) {
+            navigation.popTo('Tabs', { screen: 'Groups' });
+        }
     }
 
     return (

@@ -75,7 +75,9 @@ export function RelativeEditorScreen({
                 phone: formatPhoneNumber(saved.phone),
             }),
         );
-        navigation.popTo('Tabs', { screen: 'Relatives' });
+        if (navigation.isFocused()) {
+            navigation.popTo('Tabs', { screen: 'Relatives' });
+        }
     }
 
     function describeFieldError(error: ApiError): string {
