@@ -16,6 +16,7 @@ export const en = {
         loadFailed: 'Couldn’t load this',
         staleTitle: 'Not up to date',
         staleMessage: 'Munan can’t be reached. Last updated {{time}}.',
+        personName: '{{name}}',
         nameList: '{{others}} and {{last}}',
     },
     time: {

@@ -23,6 +23,7 @@ export const ko: WithoutSingular<typeof en> = {
         loadFailed: '불러오지 못했어요',
         staleTitle: '연결이 끊겼어요',
         staleMessage: '{{time}}에 받아 둔 내용이에요.',
+        personName: '{{name}}님',
         nameList: '{{others}}, {{last}}',
     },
     time: {
@@ -112,7 +113,7 @@ export const ko: WithoutSingular<typeof en> = {
         queuedAfterAlert:
             '인터넷이 연결되면 보낼게요. {{time}}에 보호자에게 문자가 갔을 수 있으니 전화해 주세요.',
         addRelative: '보호자를 등록해 주세요',
-        recipients: '{{names}}님에게',
+        recipients: '{{names}}에게',
         willTextIfMissed_other: '제때 누르지 않으시면 문자를 보내요',
         willTextAt_other: '누르지 않으시면 {{time}}에 문자를 보내요',
         willTextSoon_other: '지금 누르지 않으시면 {{time}}에 문자를 보내요',
@@ -121,7 +122,7 @@ export const ko: WithoutSingular<typeof en> = {
         wereTexted_other: '{{time}}에 문자를 보냈어요',
         nobodyNotified: '아무에게도 알리지 못했어요',
         nobodyNotifiedMessage: '문자를 받을 보호자가 없었어요.',
-        textFailed: '{{names}}님에게 문자를 못 보냈어요',
+        textFailed: '{{names}}에게 문자를 못 보냈어요',
         textFailedMessage:
             '급할 때도 못 받으실 수 있으니 번호를 확인해 주세요.',
         nightTitle: '확인할 시간이 밤중이에요',
@@ -136,7 +137,7 @@ export const ko: WithoutSingular<typeof en> = {
     },
     emergency: {
         title: '도움 요청',
-        message: '{{names}}님에게 바로 전화해 달라는 문자를 보내요.',
+        message: '{{names}}에게 바로 전화해 달라는 문자를 보내요.',
         textRelatives: '지금 보호자에게 문자 보내기',
         call: '119에 전화하기',
         noRelatives:
@@ -153,8 +154,8 @@ export const ko: WithoutSingular<typeof en> = {
     },
     resolution: {
         title: '잘 있다고 알리기',
-        summary_other: '{{names}}님에게 문자가 갔어요. 걱정하실 수 있어요.',
-        message: '{{names}}님에게 잘 있다는 문자를 한 번 보내 드려요.',
+        summary_other: '{{names}}에게 문자가 갔어요. 걱정하실 수 있어요.',
+        message: '{{names}}에게 잘 있다는 문자를 한 번 보내 드려요.',
         send: '문자 보내기',
         dismiss: '안 보내도 돼요',
         sending: '잘 있다는 문자를 보내고 있어요.',
