@@ -33,16 +33,21 @@ function waitForBlockedQueries(expectedCount: number) {
 describe('a check-in that races the scheduler', () => {
     it('prevents the alert when it locks the user first', async () => {
         const user = await createRunningUser();
+        await server.advanceTime(ALERT_DELAY_MINUTES - 1);
         const lockHolder = await acquireLocks(server, 'lock table check_ins');
         const checkIn = user.checkIn();
         await waitForBlockedQueries(1);
-        server.moveClock(ALERT_DELAY_MINUTES);
 
+        server.moveClock(1);
         await server.app.get(DeadlinesService).processDueUsers();
-
-        expect(await server.runQuery('select from alerts')).toEqual([]);
         await lockHolder.end();
         await checkIn;
+        await server.advanceTime(0);
+
+        expect(await user.getMe()).toMatchObject({
+            status: 'ok',
+            lastAlert: null,
+        });
     });
 
     it('cancels the alert when the scheduler locks the user first', async () => {

@@ -5,6 +5,7 @@ import {
     createDatabaseIfMissing,
     dropDatabase,
 } from '../../dev/local-database.js';
+import { runCommand } from '../../src/common/run-command.js';
 import { migrateDatabase } from '../../src/database/migrate-database.js';
 import { buildRelease } from './release.js';
 
@@ -20,7 +21,7 @@ export async function setup(
     project: TestProject,
 ): Promise<() => Promise<void>> {
     const templateDatabaseName = `munan_test_${Date.now()}`;
-    await createDatabaseIfMissing(templateDatabaseName);
+    await runCommand(() => createDatabaseIfMissing(templateDatabaseName));
     await migrateDatabase(buildDatabaseUrl(templateDatabaseName));
     const releaseDirectory = await buildRelease();
     project.provide('templateDatabaseName', templateDatabaseName);
