@@ -3,7 +3,7 @@ const { defineConfig } = require('eslint/config');
 
 // Each layer may import only the layers after it.
 const LAYERS = [
-    ['src/app'],
+    ['src/root'],
     ['src/screens', 'src/navigation'],
     ['src/components'],
     ['src/features'],

@@ -1,4 +1,4 @@
-import { registerApp } from '@/src/app/register-app';
+import { registerApp } from '@/src/root/register-app';
 import { createExpoDeviceServices } from '@/src/services/expo/create-expo-services';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

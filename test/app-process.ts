@@ -1,5 +1,5 @@
 import type { GroupDetailDto, RelativeDto } from '@/src/api/generated/client';
-import { startRuntime } from '@/src/app/start-runtime';
+import { startRuntime } from '@/src/root/start-runtime';
 import { clearStoredState } from '@/src/features/auth/stored-state';
 import type { User } from '@/src/features/user/user-cache';
 import { applyDeviceLocale } from '@/src/i18n/i18n';

@@ -1,4 +1,4 @@
-import { App } from '@/src/app/App';
+import { App } from '@/src/root/App';
 import { cleanup, render } from '@testing-library/react-native';
 import {
     prepareAccount,
