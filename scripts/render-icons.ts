@@ -1,9 +1,9 @@
 // Renders every PNG in assets/images from mark.svg.
 // Usage: node scripts/render-icons.ts
 
+import { chromium } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
 import { findChromiumPath } from '../e2e/support/chromium.ts';
 
 const IMAGE_DIRECTORY = path.join(import.meta.dirname, '../assets/images');
