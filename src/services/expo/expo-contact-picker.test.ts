@@ -70,13 +70,25 @@ describeOnPlatform('ios', 'limited access', () => {
 
     it('returns a contact that the app cannot read by id', async () => {
         nativeContacts.presentContactPickerAsync.mockResolvedValue({
-            name: 'Jiwoo',
+            firstName: 'Jiwoo',
             phoneNumbers: [{ number: '010 2222 3333' }],
         });
 
         expect(await contactPicker.pickContact()).toEqual({
             outcome: 'picked',
             contact: { name: 'Jiwoo', phoneNumbers: ['010 2222 3333'] },
+        });
+    });
+
+    it.each([
+        ['김민준', { firstName: '민준', lastName: '김' }],
+        ['Jiwoo Park', { firstName: 'Jiwoo', lastName: 'Park' }],
+        ['엄마', { lastName: '엄마' }],
+    ])('builds the name %s from %j', async (expectedName, nameFields) => {
+        nativeContacts.presentContactPickerAsync.mockResolvedValue(nameFields);
+
+        expect(await contactPicker.pickContact()).toMatchObject({
+            contact: { name: expectedName },
         });
     });
 

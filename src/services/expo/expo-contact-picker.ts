@@ -4,7 +4,10 @@ import type {
     PickedContact,
 } from '@/src/services/contact-picker';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
-import { presentContactPickerAsync } from 'expo-contacts/legacy';
+import {
+    presentContactPickerAsync,
+    type ExistingContact,
+} from 'expo-contacts/legacy';
 
 function buildPickedContact(
     name: string | null | undefined,
@@ -27,6 +30,16 @@ async function pickContactWithFullAccess(): Promise<PickedContact | null> {
     );
 }
 
+/** A Korean name has the family name first and no space. */
+function formatFullName({
+    firstName = '',
+    lastName = '',
+}: ExistingContact): string {
+    return /[가-힣]/.test(lastName)
+        ? `${lastName}${firstName}`
+        : `${firstName} ${lastName}`.trim();
+}
+
 /**
  * Contact.presentPicker returns only an id, which iOS limited access may not
  * cover. The legacy picker returns the fields of the picked contact directly.
@@ -36,7 +49,8 @@ async function pickContactWithLimitedAccess(): Promise<PickedContact | null> {
     if (!contact) {
         return null;
     }
-    return buildPickedContact(contact.name, contact.phoneNumbers);
+    // On iOS the result has no `name`, although its type declares one.
+    return buildPickedContact(formatFullName(contact), contact.phoneNumbers);
 }
 
 export function createExpoContactPicker(): ContactPicker {
