@@ -70,15 +70,18 @@ export function syncNotifications(
             return;
         }
         await scheduler.configure(getNotificationLabels());
-        const isNothingDue = user.status === 'ok' || user.status === 'paused';
+        // An outdated cache still lists notifications that have already fired.
+        const futureNotifications = notifications.filter(
+            ({ triggerAtMs }) => triggerAtMs > Date.now(),
+        );
+        const isNothingDue =
+            (user.status === 'ok' || user.status === 'paused') &&
+            futureNotifications.length === notifications.length;
         // Presented notifications belong to a cycle that has ended.
         if (isNothingDue && (isForced || hasCycleChanged(notifications))) {
             await scheduler.dismissAll();
         }
-        // An outdated cache still lists notifications that have already fired.
-        await scheduler.replaceSchedule(
-            notifications.filter(({ triggerAtMs }) => triggerAtMs > Date.now()),
-        );
+        await scheduler.replaceSchedule(futureNotifications);
         useNotificationStore.setState({
             scheduledNotifications: notifications,
         });

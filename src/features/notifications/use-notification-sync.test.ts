@@ -80,6 +80,26 @@ describe('a return to the foreground', () => {
         expect(getPendingNotificationIds()).toEqual(CURRENT_NOTIFICATION_IDS);
     });
 
+    it('dismisses presented notifications while nothing is due', async () => {
+        services.notificationScheduler.presentedIds = ['overdue_12:00'];
+
+        await reopenApp();
+
+        expect(services.notificationScheduler.presentedIds).toEqual([]);
+    });
+
+    it('keeps a reminder that fired after the user was cached', async () => {
+        setNetworkAvailable(false);
+        await setClockTime(buildInstant('15:30'));
+        services.notificationScheduler.presentedIds = ['reminder_1h_15:00'];
+
+        await reopenApp();
+
+        expect(services.notificationScheduler.presentedIds).toEqual([
+            'reminder_1h_15:00',
+        ]);
+    });
+
     it('does not repeat a past reminder from the cached schedule', async () => {
         setNetworkAvailable(false);
         await setClockTime(buildInstant('15:30'));
