@@ -3,15 +3,30 @@ import {
     sendResolutionSms,
 } from '@/src/api/generated/client';
 import { discardQueuedCheckIn } from '@/src/features/check-in/check-in-queue';
+import { buildFailureNotification } from '@/src/features/notifications/local-notifications';
 import { mutateUser } from '@/src/features/user/user-cache';
+import { i18n } from '@/src/i18n/i18n';
+import type { NotificationScheduler } from '@/src/services/notification-scheduler';
 
 export const EMERGENCY_PHONE_NUMBER = '119';
 
+const FAILURE_NOTIFICATION_ID = 'emergency_failed';
+
 /** Never queued: the caller offers other ways to get help when it rejects. */
-export function openEmergency(): Promise<void> {
+export async function openEmergency(
+    scheduler: NotificationScheduler,
+): Promise<void> {
     // Sent later, the tap would resolve the emergency.
     discardQueuedCheckIn();
-    return mutateUser(createEmergencyAlert);
+    const failureNotification = buildFailureNotification({
+        id: FAILURE_NOTIFICATION_ID,
+        title: i18n.t('emergency.title'),
+        body: i18n.t('emergency.failed'),
+    });
+    // The scheduler must neither delay the request nor make it fail.
+    void Promise.allSettled([scheduler.schedule(failureNotification)]);
+    await mutateUser(createEmergencyAlert);
+    void Promise.allSettled([scheduler.remove(FAILURE_NOTIFICATION_ID)]);
 }
 
 export function requestResolutionSms(alertId: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { restoreSession } from '@/src/features/auth/session';
+import { buildFailureNotification } from '@/src/features/notifications/local-notifications';
 import { syncNotifications } from '@/src/features/notifications/notification-sync';
 import { i18n } from '@/src/i18n/i18n';
 import type { LocalNotification } from '@/src/services/notification-scheduler';
@@ -10,20 +11,16 @@ import { Mutex } from 'async-mutex';
 import { enqueueCheckIn, flushCheckInQueue } from './check-in-queue';
 
 const FAILURE_NOTIFICATION_ID = 'check_in_failed';
-const FAILURE_NOTIFICATION_DELAY_MS = 20_000;
 
 // A duplicate delivery waits for the first, which keeps its task alive.
 const actionMutex = new Mutex();
 
-function buildFailureNotification(): LocalNotification {
-    return {
+function buildCheckInFailureNotification(): LocalNotification {
+    return buildFailureNotification({
         id: FAILURE_NOTIFICATION_ID,
         title: i18n.t('notifications.failureTitle'),
         body: i18n.t('notifications.failureBody'),
-        channelId: 'alerts',
-        hasConfirmAction: false,
-        triggerAtMs: Date.now() + FAILURE_NOTIFICATION_DELAY_MS,
-    };
+    });
 }
 
 /** Checks in from a notification's Confirm button. Needs no React tree. */
@@ -40,10 +37,8 @@ export function handleConfirmAction(
             return;
         }
 
-        // The process can be frozen at any moment, so the failure notification
-        // is scheduled first and removed on success.
         await Promise.allSettled([
-            scheduler.schedule(buildFailureNotification()),
+            scheduler.schedule(buildCheckInFailureNotification()),
             scheduler.remove(notificationId),
         ]);
         if (useAuthStore.getState().status === 'signed_out') {
@@ -56,7 +51,7 @@ export function handleConfirmAction(
         await flushCheckInQueue();
         // A 401 has ended the session and cleared every notification.
         if (useAuthStore.getState().status === 'signed_out') {
-            await scheduler.schedule(buildFailureNotification());
+            await scheduler.schedule(buildCheckInFailureNotification());
             return;
         }
 

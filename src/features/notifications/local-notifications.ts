@@ -8,6 +8,8 @@ import type {
     NotificationLabels,
 } from '@/src/services/notification-scheduler';
 
+const FAILURE_NOTIFICATION_DELAY_MS = 20_000;
+
 /** Converts the server's schedule to notifications on the device clock. */
 export function buildLocalNotifications(user: User): LocalNotification[] {
     const { lastCheckInAt, deadlineAt, alertAt } = user;
@@ -24,6 +26,21 @@ export function buildLocalNotifications(user: User): LocalNotification[] {
         hasConfirmAction: true,
         triggerAtMs: convertToDeviceTimeMs(scheduledAt),
     }));
+}
+
+/**
+ * The process can be frozen during a request, so the caller schedules this
+ * notification first and removes it on success.
+ */
+export function buildFailureNotification(
+    content: Pick<LocalNotification, 'id' | 'title' | 'body'>,
+): LocalNotification {
+    return {
+        ...content,
+        channelId: 'alerts',
+        hasConfirmAction: false,
+        triggerAtMs: Date.now() + FAILURE_NOTIFICATION_DELAY_MS,
+    };
 }
 
 export function getNotificationLabels(): NotificationLabels {

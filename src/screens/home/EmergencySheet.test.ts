@@ -182,6 +182,18 @@ describe('Get help without a network', () => {
         );
     });
 
+    it('notifies a user who has left the app that the text did not go out', async () => {
+        await pressButton(TEXT_RELATIVES);
+
+        await setAppState('background');
+
+        expect(
+            services.notificationScheduler.pendingNotifications,
+        ).toContainEqual(
+            expect.objectContaining({ body: en.emergency.failed }),
+        );
+    });
+
     it('does not send the request later', async () => {
         await textRelatives();
         setNetworkAvailable(true);

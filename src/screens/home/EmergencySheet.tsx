@@ -6,6 +6,7 @@ import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
 import { openEmergency } from '@/src/features/alerts/alert-actions';
 import { formatNames } from '@/src/features/relatives/format-names';
+import { useServices } from '@/src/services/services';
 import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -48,9 +49,10 @@ export function EmergencySheet({
     onClose,
 }: EmergencySheetProps): ReactElement {
     const { t } = useTranslation();
+    const { notificationScheduler } = useServices();
     const [isCountingDown, setIsCountingDown] = useState(false);
     const emergency = useMutation({
-        mutationFn: openEmergency,
+        mutationFn: () => openEmergency(notificationScheduler),
         onSuccess: onClose,
     });
     const canText = relatives?.length !== 0;
