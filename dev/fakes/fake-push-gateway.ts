@@ -9,6 +9,7 @@ type ActionListener = (action: ConfirmAction) => Promise<void>;
 
 export class FakePushGateway implements PushGateway {
     private readonly receiveListeners = new Set<ReceiveListener>();
+    private readonly tapListeners = new Set<() => void>();
     private readonly actionListeners = new Set<ActionListener>();
 
     constructor(readonly pushToken: string | null = 'fake-push-token') {}
@@ -22,6 +23,11 @@ export class FakePushGateway implements PushGateway {
         return () => this.receiveListeners.delete(listener);
     }
 
+    onTap(listener: () => void): Unsubscribe {
+        this.tapListeners.add(listener);
+        return () => this.tapListeners.delete(listener);
+    }
+
     onAction(listener: ActionListener): Unsubscribe {
         this.actionListeners.add(listener);
         return () => this.actionListeners.delete(listener);
@@ -31,6 +37,10 @@ export class FakePushGateway implements PushGateway {
         await Promise.all(
             [...this.receiveListeners].map((listener) => listener()),
         );
+    }
+
+    emitTap(): void {
+        this.tapListeners.forEach((listener) => listener());
     }
 
     async emitAction(notificationId: string): Promise<void> {

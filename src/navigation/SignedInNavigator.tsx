@@ -9,18 +9,30 @@ import { RelativesScreen } from '@/src/screens/relatives/RelativesScreen';
 import { DeleteAccountScreen } from '@/src/screens/settings/DeleteAccountScreen';
 import { MyInfoScreen } from '@/src/screens/settings/MyInfoScreen';
 import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
+import { useServices } from '@/src/services/services';
 import { useColors, useIsDarkMode } from '@/src/styles/theme';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import type { StackParamList, TabParamList } from './routes';
+import { useEffect, type ReactElement } from 'react';
+import type { ScreenProps, StackParamList, TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
 
-function TabNavigator(): ReactElement {
+function TabNavigator({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+    const { pushGateway } = useServices();
+
+    // The app resumes on its last screen, and only Home shows Confirm.
+    useEffect(
+        () =>
+            pushGateway.onTap(() =>
+                navigation.popTo('Tabs', { screen: 'Home' }),
+            ),
+        [navigation, pushGateway],
+    );
+
     return (
         <Tab.Navigator
             tabBar={(props) => <TabBar {...props} />}

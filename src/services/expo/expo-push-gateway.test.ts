@@ -107,6 +107,17 @@ describe('onReceive', () => {
     });
 });
 
+describe('onTap', () => {
+    it('reports a tap on the notification body', () => {
+        const listener = jest.fn();
+        pushGateway.onTap(listener);
+
+        emitResponse(buildResponse(DEFAULT_ACTION_IDENTIFIER, 'reminder-1'));
+
+        expect(listener).toHaveBeenCalledTimes(1);
+    });
+});
+
 describe('onAction', () => {
     const listener = jest.fn();
 

@@ -75,6 +75,11 @@ export function createExpoPushGateway(): PushGateway {
             receiveListeners.add(listener);
             return () => receiveListeners.delete(listener);
         },
+        onTap(listener): Unsubscribe {
+            const subscription =
+                Notifications.addNotificationResponseReceivedListener(listener);
+            return () => subscription.remove();
+        },
         onAction(listener): Unsubscribe {
             actionListeners.add(listener);
             // The tap that launched the app precedes every listener. The
