@@ -97,6 +97,8 @@ export function OwnedGroupDetail({
         >
             <FlatList
                 data={members}
+                // Android closes a footer's sheet when it detaches the footer.
+                removeClippedSubviews={false}
                 keyExtractor={({ id }) => id}
                 keyboardShouldPersistTaps='handled'
                 refreshControl={refreshControl}
