@@ -21,7 +21,7 @@ async function fireSliderEvent(eventName: string, value: number) {
 }
 
 async function fireScreenReaderAction(actionName: string) {
-    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: { actionName },
     });
     await flushUpdates();
@@ -84,7 +84,7 @@ describe('the cycle slider', () => {
 
         await selectOption('7 hours');
 
-        expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+        expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
             text: '3 hours',
         });
         expect(screen.getByText(en.errors.network)).toBeOnTheScreen();

@@ -54,7 +54,8 @@ export function CycleSlider({
             {/* A screen reader's adjustment does not fire onSlidingComplete. */}
             <View
                 accessible
-                role='slider'
+                // iOS does not map role='slider' to the adjustable trait.
+                accessibilityRole='adjustable'
                 aria-label={t('settings.cycleLabel')}
                 aria-valuetext={t('settings.hours', { count: hours })}
                 accessibilityActions={[
