@@ -34,7 +34,6 @@ const getMarkSentQuery = definePreparedQuery((db) =>
         .prepare('mark_sms_sent'),
 );
 
-/** The queries of one delivery attempt. */
 const getDeliveryQuery = definePreparedQuery((db) =>
     db
         .select({
@@ -67,6 +66,7 @@ const getDeliveryQuery = definePreparedQuery((db) =>
         .prepare('find_sms_delivery'),
 );
 
+/** The queries of one delivery attempt. */
 @Injectable()
 export class SmsDeliveryRepository {
     constructor(private readonly db: Database) {}

@@ -36,16 +36,15 @@ const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 /**
  * An intro says "Nothing is wrong", so it stays queued during an emergency.
- * `SmsService.recoverUnsentSms` enqueues it again.
+ * `SmsService.recoverUnsentSms` enqueues it again. A relative who is added
+ * after the delivery window gets no emergency text, so that intro is sent.
  */
-function isDeferred(
-    { log, emergencyOpenedAt }: SmsDelivery,
-    now: Date,
-): boolean {
+function isDeferred({ log, emergencyOpenedAt }: SmsDelivery): boolean {
     return (
         log.kind === 'intro' &&
         emergencyOpenedAt !== null &&
-        now < addMilliseconds(emergencyOpenedAt, ALERT_DELIVERY_WINDOW_MS)
+        log.createdAt <
+            addMilliseconds(emergencyOpenedAt, ALERT_DELIVERY_WINDOW_MS)
     );
 }
 
@@ -84,7 +83,7 @@ export class SmsWorker implements OnApplicationBootstrap {
         const isPending =
             delivery?.log.status === 'queued' &&
             delivery.log.attempts === attempts;
-        if (!isPending || isDeferred(delivery, this.clock.now())) {
+        if (!isPending || isDeferred(delivery)) {
             return;
         }
 

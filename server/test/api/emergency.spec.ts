@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { SmtpError } from '../../dev/loopback/smtp-gateway.js';
 import { expectError } from '../support/assertions.js';
@@ -6,6 +7,7 @@ import {
     ALERT_DELAY_MINUTES,
     DAY_MINUTES,
     FIRST_PHONE,
+    getTimestamp,
     SECOND_PHONE,
     SLEEP_HOURS,
     THIRD_PHONE,
@@ -57,6 +59,29 @@ describe('POST /alerts', () => {
             alertAt: null,
             notifications: [],
             lastAlert: { kind: 'emergency', resolvedAt: null },
+        });
+    });
+
+    it('ends a timed pause, which then never resumes', async () => {
+        await user.pauseUntil(getTimestamp(60));
+        await user.openEmergency();
+
+        await server.advanceTime(60);
+
+        expect(await user.getMe()).toMatchObject({
+            status: 'alerted',
+            resumeAt: null,
+        });
+    });
+
+    it('stays open when an earlier check-in is retried', async () => {
+        const id = randomUUID();
+        await user.checkIn({ id });
+        await user.openEmergency();
+
+        expect(await user.checkIn({ id })).toMatchObject({
+            status: 'alerted',
+            lastAlert: { resolvedAt: null },
         });
     });
 
@@ -175,6 +200,29 @@ describe('an open emergency', () => {
 
         expect(await server.takeSentSms()).toEqual([
             { phone: THIRD_PHONE, text: EMERGENCY_TEXT },
+        ]);
+    });
+
+    it('still defers the intro of a texted relative after 24 hours', async () => {
+        await user.addRelative(THIRD_PHONE);
+        await server.takeSentSms();
+
+        server.moveClock(DAY_MINUTES);
+        await server.runSmsRecovery();
+
+        expect(await server.takeSentSms()).toEqual([]);
+    });
+
+    it('sends only the intro to a relative who is added after 24 hours', async () => {
+        server.moveClock(DAY_MINUTES);
+
+        await user.addRelative(THIRD_PHONE);
+
+        expect(await server.takeSentSms()).toEqual([
+            {
+                phone: THIRD_PHONE,
+                text: expect.stringContaining('listed this number'),
+            },
         ]);
     });
 
