@@ -16,6 +16,9 @@ const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 // cannot make a job expire and run twice.
 const SEND_TIMEOUT_MS = 25 * SECOND_MS;
 
+// A gateway can give this reply to any command. It says nothing about the text.
+const AUTHENTICATION_REQUIRED_CODE = 530;
+
 interface SmsMessage {
     id: string;
     /** E.164. */
@@ -31,7 +34,11 @@ export interface SendFailure {
 }
 
 function isRejection({ command, responseCode = 0 }: NodemailerError): boolean {
-    return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+    return (
+        responseCode >= 500 &&
+        responseCode !== AUTHENTICATION_REQUIRED_CODE &&
+        (command === 'RCPT TO' || command === 'DATA')
+    );
 }
 
 /** Sends texts as mail to the operator's email-to-SMS gateway. */

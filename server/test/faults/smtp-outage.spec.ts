@@ -85,6 +85,7 @@ describe('a gateway outage that outlasts the retries', () => {
 describe('the recovery task', () => {
     it.each([
         [451, PHONES],
+        [530, PHONES],
         [554, []],
     ])('after SMTP status %i texts %j', async (responseCode, expected) => {
         server.smtpGateway.beforeAccept = () => {
