@@ -74,6 +74,28 @@ describe('a database outage', () => {
     });
 });
 
+describe('a deadlock', () => {
+    it('ends with both transactions committed', async () => {
+        const runner = server.app.get(TransactionRunner);
+        let lockCount = 0;
+        const lockInOrder = (firstKey: number, secondKey: number) =>
+            runner.runTransaction(async (tx) => {
+                await tx.execute(`select pg_advisory_xact_lock(${firstKey})`);
+                lockCount++;
+                await waitUntil(() => lockCount >= 2);
+                await tx.execute(`select pg_advisory_xact_lock(${secondKey})`);
+                return 'committed';
+            });
+
+        const results = await Promise.all([
+            lockInOrder(1, 2),
+            lockInOrder(2, 1),
+        ]);
+
+        expect(results).toEqual(['committed', 'committed']);
+    });
+});
+
 describe('a dropped connection', () => {
     it('in the middle of a scheduler pass still ends in one text', async () => {
         await (await server.createUser([FIRST_PHONE])).checkIn();
