@@ -62,6 +62,16 @@ describe('the log', () => {
     });
 });
 
+describe('a response', () => {
+    it('forbids HTTP caches to store it', async () => {
+        const user = await server.signIn();
+
+        const response = await user.request('get', '/relatives');
+
+        expect(response.headers['cache-control']).toBe('no-store');
+    });
+});
+
 describe('the job table', () => {
     it('holds no token, name or phone number', async () => {
         await runUserJourney();
