@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
 import { CheckInsModule } from '../check-ins/check-ins.module.js';
+import { GroupsModule } from '../groups/groups.module.js';
 import { RelativesRepositoryModule } from '../relatives/relatives-repository.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AccountController } from './account.controller.js';
@@ -10,6 +11,7 @@ import { AccountService } from './account.service.js';
     imports: [
         AuthModule,
         CheckInsModule,
+        GroupsModule,
         RelativesRepositoryModule,
         UsersModule,
     ],

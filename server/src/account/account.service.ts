@@ -5,6 +5,7 @@ import { CheckInsService } from '../check-ins/check-ins.service.js';
 import type { Transaction } from '../database/database.js';
 import type { User } from '../database/schema/index.js';
 import { ApiException } from '../errors/api.exception.js';
+import { MembershipsRepository } from '../groups/memberships.repository.js';
 import { RelativesRepository } from '../relatives/relatives.repository.js';
 import type { UserDto } from '../users/user.dto.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -15,6 +16,7 @@ import type { UpdateUserDto } from './account.dto.js';
 export class AccountService {
     constructor(
         private readonly usersRepository: UsersRepository,
+        private readonly membershipsRepository: MembershipsRepository,
         private readonly relativesRepository: RelativesRepository,
         private readonly usersService: UsersService,
         private readonly checkInsService: CheckInsService,
@@ -37,6 +39,13 @@ export class AccountService {
             await this.assertValidProfile(tx, updatedUser);
             await this.usersRepository.update(tx, userId, fields);
 
+            if (dto.name && dto.name !== user.name) {
+                await this.membershipsRepository.setOwnerName(
+                    tx,
+                    userId,
+                    dto.name,
+                );
+            }
             if (fields.cycleHours !== user.cycleHours) {
                 await this.checkInsService.recordCheckIn(tx, updatedUser, {
                     deviceId,

@@ -21,5 +21,6 @@ import { MembershipsService } from './memberships.service.js';
         MembershipsRepository,
         MembershipsService,
     ],
+    exports: [MembershipsRepository],
 })
 export class GroupsModule {}

@@ -82,6 +82,23 @@ export class MembershipsRepository {
         return rows.at(0);
     }
 
+    /** Sets the display name in every group that the user owns. */
+    async setOwnerName(
+        tx: Transaction,
+        userId: string,
+        displayName: string,
+    ): Promise<void> {
+        await tx
+            .update(memberships)
+            .set({ displayName })
+            .where(
+                and(
+                    eq(memberships.userId, userId),
+                    eq(memberships.role, 'owner'),
+                ),
+            );
+    }
+
     async delete(id: string): Promise<void> {
         await this.db.delete(memberships).where(eq(memberships.id, id));
     }

@@ -64,6 +64,18 @@ describe('POST /groups', () => {
         );
     });
 
+    it('returns 409 GROUP_LIMIT_REACHED for a 21st group', async () => {
+        await Promise.all(
+            Array.from({ length: 19 }, () => owner.createGroup()),
+        );
+
+        expectError(
+            await owner.request('post', '/groups', { name: 'Family' }),
+            409,
+            'GROUP_LIMIT_REACHED',
+        );
+    });
+
     it('cannot exceed 20 owned groups under concurrent requests', async () => {
         const requests = Array.from({ length: 21 }, () =>
             owner.request('post', '/groups', { name: 'Family' }),
@@ -138,6 +150,14 @@ describe('an owner', () => {
                 name: 'Family',
             }),
         ).toEqual({ ...group, name: 'Family' });
+    });
+
+    it('is shown to members under a changed profile name', async () => {
+        const { member } = await addMember();
+
+        await owner.updateMe({ name: 'Jiwoo' });
+
+        expect((await member.getGroup(group.id)).ownerName).toBe('Jiwoo');
     });
 
     it('deletes the group for its members too', async () => {
@@ -217,6 +237,14 @@ describe('a member', () => {
 
         expect((await owner.getGroup(group.id)).members).toMatchObject([
             { displayName: '순자 할머니' },
+        ]);
+    });
+
+    it('keeps the display name when the profile name changes', async () => {
+        await member.updateMe({ name: 'Jiwoo' });
+
+        expect((await owner.getGroup(group.id)).members).toMatchObject([
+            { displayName: 'Grandma' },
         ]);
     });
 
