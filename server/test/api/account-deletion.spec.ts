@@ -1,12 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { expectError } from '../support/assertions.js';
-import { runWithQueuePaused } from '../support/faults.js';
+import { blockSmtp, runWithQueuePaused } from '../support/faults.js';
 import {
     ALERT_DELAY_MINUTES,
     FIRST_PHONE,
     PROFILE,
 } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/test-server.js';
+import { waitUntil } from '../support/wait-until.js';
 
 const server = setUpTestServer();
 
@@ -84,6 +85,20 @@ describe('DELETE /me', () => {
         });
 
         expect(await server.takeSentSms()).toEqual([]);
+    });
+
+    it('lets a text in flight finish without a row or an error', async () => {
+        const user = await server.createUser();
+        const { blockedMessages, unblock } = blockSmtp(server);
+        await user.addRelative(FIRST_PHONE);
+        await waitUntil(() => blockedMessages.length === 1);
+
+        await user.requestBody('delete', '/me');
+        unblock();
+        await server.waitForJobs();
+
+        expect(await server.runQuery('select from sms_logs')).toEqual([]);
+        expect(server.logOutput).not.toContain('Job failed');
     });
 
     it('removes an owned group from its members', async () => {

@@ -77,6 +77,31 @@ describe('a missed check-in', () => {
         ]);
     });
 
+    it('cancels its queued texts at a pause', async () => {
+        await runWithQueuePaused(server, 'sms', async () => {
+            await server.advanceTime(ALERT_DELAY_MINUTES);
+            await user.pauseUntil(null);
+        });
+
+        expect(await server.takeSentSms()).toEqual([]);
+    });
+
+    it('uses the profile that is current when a text is sent', async () => {
+        await runWithQueuePaused(server, 'sms', async () => {
+            await server.advanceTime(ALERT_DELAY_MINUTES);
+            await user.updateMe({
+                name: '김순자',
+                phone: '010-9999-4321',
+                locale: 'ko',
+            });
+        });
+
+        const [{ text }] = await server.takeSentSms();
+        expect(text).toBe(
+            '[안부 확인] 김순자(010-****-4321)님 8일 12:00 이후 응답이 없습니다. 직접 전화해 주세요.',
+        );
+    });
+
     it('records as sent the texts that were in flight at a check-in', async () => {
         const { blockedMessages, unblock } = blockSmtp(server);
         await server.advanceTime(ALERT_DELAY_MINUTES);

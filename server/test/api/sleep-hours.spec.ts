@@ -74,6 +74,16 @@ describe('PUT /me/sleep-hours', () => {
         );
     });
 
+    it('starts a full cycle for an overdue user', async () => {
+        await user.updateMe({ cycleHours: 1 });
+        await server.advanceTime(89);
+
+        expect(await user.setSleepHours(SLEEP_HOURS)).toMatchObject({
+            status: 'ok',
+            deadlineAt: getTimestamp(149),
+        });
+    });
+
     it('is no check-in when the window is unchanged', async () => {
         await user.setSleepHours(SLEEP_HOURS);
         await user.checkIn();

@@ -55,6 +55,19 @@ describe('the production server', () => {
         expect(server.output).toMatch(/DATABASE_URL.*npm run db:migrate/);
     });
 
+    it('schedules the periodic tasks', async () => {
+        await spawnServer(context.environment).waitForUrl();
+
+        expect(
+            await context.runQuery(
+                'select name, cron from pgboss.schedule order by name',
+            ),
+        ).toEqual([
+            { name: 'retention', cron: '17 * * * *' },
+            { name: 'sms-recovery', cron: '*/5 * * * *' },
+        ]);
+    });
+
     it('has no /dev route', async () => {
         const api = supertest(
             await spawnServer(context.environment).waitForUrl(),
