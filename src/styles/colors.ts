@@ -100,7 +100,7 @@ export const avatarColors = [
     '#0E7490',
     '#047857',
     '#4F46E5',
-    '#BE185D',
+    '#475569',
 ];
 
 /** Decorative only: text never sits on these at full opacity. */

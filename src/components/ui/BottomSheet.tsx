@@ -27,6 +27,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 120;
+const ENTRY_TIMING = { duration: 220 };
 const DISMISS_DRAG_DISTANCE = 80;
 
 interface BottomSheetProps {
@@ -54,6 +55,7 @@ export function BottomSheet({
     const offsetStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: offsetY.get() }],
     }));
+    const backdropOpacity = useSharedValue(0);
     const dragGesture = usePanGesture({
         runOnJS: true,
         onUpdate: (event) => offsetY.set(Math.max(0, event.translationY)),
@@ -66,24 +68,34 @@ export function BottomSheet({
     });
 
     useEffect(() => {
-        offsetY.set(withTiming(0, { duration: 220 }));
-    }, [offsetY]);
+        offsetY.set(withTiming(0, ENTRY_TIMING));
+        backdropOpacity.set(withTiming(1, ENTRY_TIMING));
+    }, [offsetY, backdropOpacity]);
 
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType='fade'
+            // iOS drops a modal that is presented while another animates out.
+            animationType='none'
             onRequestClose={() => onDismiss?.()}
         >
-            <GestureHandlerRootView
-                style={[styles.root, { backgroundColor: colors.backdrop }]}
-            >
+            <GestureHandlerRootView style={styles.root}>
+                <Animated.View
+                    style={[
+                        StyleSheet.absoluteFill,
+                        {
+                            backgroundColor: colors.backdrop,
+                            opacity: backdropOpacity,
+                        },
+                    ]}
+                />
                 <KeyboardAvoidingView behavior='padding' style={styles.root}>
                     <Pressable
                         aria-hidden
                         accessible={false}
+                        focusable={false}
                         onPress={onDismiss}
                         style={{ flexGrow: 1, minHeight: insets.top + GAP }}
                     />

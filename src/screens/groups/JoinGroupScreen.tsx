@@ -3,8 +3,7 @@ import { BackButton } from '@/src/components/BackButton';
 import { FormScreen } from '@/src/components/form/FormScreen';
 import { NameField } from '@/src/components/form/NameField';
 import { submitForm } from '@/src/components/form/submit-form';
-import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
+import { SubmitRow } from '@/src/components/SubmitRow';
 import { Heading } from '@/src/components/ui/Heading';
 import { IconList } from '@/src/components/ui/IconList';
 import { joinGroup } from '@/src/features/groups/group-actions';
@@ -62,19 +61,13 @@ export function JoinGroupScreen({
             form={form}
             header={<BackButton destination={t('tabs.Groups')} />}
             footer={
-                <ButtonRow>
-                    <Button
-                        variant='secondary'
-                        label={t('common.cancel')}
-                        onPress={navigation.goBack}
-                    />
-                    <Button
-                        label={t(
-                            preview ? 'joinGroup.join' : 'joinGroup.checkCode',
-                        )}
-                        onPress={() => submitForm(form, submitCode)}
-                    />
-                </ButtonRow>
+                <SubmitRow
+                    label={t(
+                        preview ? 'joinGroup.join' : 'joinGroup.checkCode',
+                    )}
+                    onPress={() => submitForm(form, submitCode)}
+                    onCancel={navigation.goBack}
+                />
             }
         >
             <Heading>{t('joinGroup.title')}</Heading>

@@ -1,7 +1,7 @@
 import type { MemberDto } from '@/src/api/generated/client';
+import { SubmitRow } from '@/src/components/SubmitRow';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { Card } from '@/src/components/ui/Card';
 import { ErrorText } from '@/src/components/ui/ErrorText';
 import { removeMember } from '@/src/features/groups/group-actions';
@@ -42,18 +42,12 @@ export function MemberSheet({
                 onDismiss={onClose}
             >
                 {errorMessage && <ErrorText>{errorMessage}</ErrorText>}
-                <ButtonRow>
-                    <Button
-                        variant='secondary'
-                        label={t('common.cancel')}
-                        onPress={onClose}
-                    />
-                    <Button
-                        variant='danger'
-                        label={t('groupDetail.removeConfirm')}
-                        onPress={() => runAction(confirmRemoval)}
-                    />
-                </ButtonRow>
+                <SubmitRow
+                    variant='danger'
+                    label={t('groupDetail.removeConfirm')}
+                    onPress={() => runAction(confirmRemoval)}
+                    onCancel={onClose}
+                />
             </BottomSheet>
         );
     }

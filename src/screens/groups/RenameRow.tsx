@@ -1,7 +1,6 @@
 import { NameField } from '@/src/components/form/NameField';
+import { SubmitRow } from '@/src/components/SubmitRow';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
-import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { ErrorText } from '@/src/components/ui/ErrorText';
 import { IconTile } from '@/src/components/ui/IconTile';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -44,17 +43,11 @@ function RenameSheet({
                 <NameField label={fieldLabel} autoFocus />
             </FormProvider>
             {errorMessage && <ErrorText>{errorMessage}</ErrorText>}
-            <ButtonRow>
-                <Button
-                    variant='secondary'
-                    label={t('common.cancel')}
-                    onPress={onClose}
-                />
-                <Button
-                    label={t('common.save')}
-                    onPress={() => runAction(saveName)}
-                />
-            </ButtonRow>
+            <SubmitRow
+                label={t('common.save')}
+                onPress={() => runAction(saveName)}
+                onCancel={onClose}
+            />
         </BottomSheet>
     );
 }

@@ -96,6 +96,14 @@ describe('the countdown', () => {
 });
 
 describe('an emergency', () => {
+    it('leaves no failure notification once it is sent', async () => {
+        await openSheet();
+
+        await textRelatives();
+
+        expect(services.notificationScheduler.pendingNotifications).toEqual([]);
+    });
+
     it.each([
         ['before the first check-in', buildNewUser()],
         ['during a pause', buildPausedUser()],

@@ -8,11 +8,12 @@ import { useCheckInStatus } from '@/src/features/check-in/use-check-in-status';
 import { useDateTimeFormatter } from '@/src/features/time/use-date-time-formatter';
 import type { User } from '@/src/features/user/user-cache';
 import type { ColorName } from '@/src/styles/colors';
+import { useColors } from '@/src/styles/theme';
 import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
 import { useIsShortScreen } from '@/src/styles/use-is-short-screen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { CycleFigures } from './CycleFigures';
 
 const HERO_COLORS: Record<CheckInStatus, ColorName> = {
@@ -119,8 +120,16 @@ export function UnknownStatusHero({
     hasFailed: boolean;
 }): ReactElement {
     const { t } = useTranslation();
+    const colors = useColors();
     return (
         <HeroCard color='heroPaused' style={styles.unknownCard}>
+            {!hasFailed && (
+                <ActivityIndicator
+                    aria-hidden
+                    color={colors.onHero}
+                    style={styles.spinner}
+                />
+            )}
             <Heading color='onHero' variant='figure'>
                 {t(hasFailed ? 'home.unknownTitle' : 'common.loading')}
             </Heading>
@@ -131,5 +140,6 @@ export function UnknownStatusHero({
 
 const styles = StyleSheet.create({
     shortCard: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
+    spinner: { alignSelf: 'flex-start' },
     unknownCard: { minHeight: 156, justifyContent: 'center' },
 });

@@ -1,6 +1,5 @@
+import { SubmitRow } from '@/src/components/SubmitRow';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
-import { Button } from '@/src/components/ui/Button';
-import { ButtonRow } from '@/src/components/ui/ButtonRow';
 import { ErrorText } from '@/src/components/ui/ErrorText';
 import { Notice } from '@/src/components/ui/Notice';
 import { OptionGrid } from '@/src/components/ui/OptionGrid';
@@ -61,17 +60,11 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactElement {
                 }
             />
             {errorMessage && <ErrorText>{errorMessage}</ErrorText>}
-            <ButtonRow>
-                <Button
-                    variant='secondary'
-                    label={t('common.cancel')}
-                    onPress={onClose}
-                />
-                <Button
-                    label={t('pause.title')}
-                    onPress={() => runAction(startPause)}
-                />
-            </ButtonRow>
+            <SubmitRow
+                label={t('pause.title')}
+                onPress={() => runAction(startPause)}
+                onCancel={onClose}
+            />
         </BottomSheet>
     );
 }
