@@ -1,7 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
 import { CheckInsModule } from '../check-ins/check-ins.module.js';
-import { GroupsModule } from '../groups/groups.module.js';
+import { MembershipsRepositoryModule } from '../groups/memberships-repository.module.js';
 import { RelativesRepositoryModule } from '../relatives/relatives-repository.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AccountController } from './account.controller.js';
@@ -11,7 +11,7 @@ import { AccountService } from './account.service.js';
     imports: [
         AuthModule,
         CheckInsModule,
-        GroupsModule,
+        MembershipsRepositoryModule,
         RelativesRepositoryModule,
         UsersModule,
     ],

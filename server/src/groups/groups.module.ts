@@ -6,21 +6,19 @@ import { GroupsService } from './groups.service.js';
 import { InvitesController } from './invites.controller.js';
 import { InvitesRepository } from './invites.repository.js';
 import { InvitesService } from './invites.service.js';
+import { MembershipsRepositoryModule } from './memberships-repository.module.js';
 import { MembershipsController } from './memberships.controller.js';
-import { MembershipsRepository } from './memberships.repository.js';
 import { MembershipsService } from './memberships.service.js';
 
 @Module({
-    imports: [UsersModule],
+    imports: [MembershipsRepositoryModule, UsersModule],
     controllers: [GroupsController, InvitesController, MembershipsController],
     providers: [
         GroupsRepository,
         GroupsService,
         InvitesRepository,
         InvitesService,
-        MembershipsRepository,
         MembershipsService,
     ],
-    exports: [MembershipsRepository],
 })
 export class GroupsModule {}
