@@ -4,11 +4,19 @@ import {
     Module,
     type OnApplicationShutdown,
 } from '@nestjs/common';
-import { Pool } from 'pg';
+import { type ClientBase, Pool } from 'pg';
 import { SECOND_MS } from '../common/time.js';
 import { Settings } from '../config/settings.js';
 import { createDatabaseClient, Database } from './database.js';
 import { TransactionRunner } from './transaction-runner.js';
+
+/**
+ * The timeout releases the user row locks of an instance that has frozen.
+ * PgBouncer refuses a connection that has it as a startup parameter.
+ */
+async function setIdleTransactionTimeout(client: ClientBase): Promise<void> {
+    await client.query("set idle_in_transaction_session_timeout = '30s'");
+}
 
 function createPool(settings: Settings): Pool {
     const logger = new Logger('Database');
@@ -17,8 +25,8 @@ function createPool(settings: Settings): Pool {
         max: settings.DATABASE_POOL_SIZE,
         connectionTimeoutMillis: 10 * SECOND_MS,
         query_timeout: 30 * SECOND_MS,
-        // Releases the user row locks of an instance that has frozen.
-        idle_in_transaction_session_timeout: 30 * SECOND_MS,
+        // oxlint-disable-next-line typescript/no-misused-promises -- pg awaits it.
+        onConnect: setIdleTransactionTimeout,
     });
     // An `error` event without a listener ends the process. A client emits it
     // whether idle or in use, and the pool repeats it for idle clients.

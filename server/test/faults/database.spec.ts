@@ -1,6 +1,7 @@
 import { Pool } from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { runAdminQuery } from '../../dev/local-database.js';
+import { Database } from '../../src/database/database.js';
 import { TransactionRunner } from '../../src/database/transaction-runner.js';
 import { expectError } from '../support/assertions.js';
 import { acquireLocks } from '../support/faults.js';
@@ -71,6 +72,16 @@ describe('a database outage', () => {
         await waitUntil(() => server.smtpGateway.messages.length > 0);
 
         expect(await server.takeSmsRecipients()).toEqual([FIRST_PHONE]);
+    });
+});
+
+describe('a pooled connection', () => {
+    it('gets its idle transaction timeout from SET, which PgBouncer accepts', async () => {
+        const { rows } = await server.app.get(Database).execute(`
+            select setting, source from pg_settings
+            where name = 'idle_in_transaction_session_timeout'`);
+
+        expect(rows).toEqual([{ setting: '30000', source: 'session' }]);
     });
 });
 
