@@ -89,3 +89,14 @@ test('a lost response does not leave a sent text shown as failed', async ({
     await expect(getText(page, 'Sent')).toBeVisible();
     await expect(getText(page, /^The text didn’t go out/)).toBeHidden();
 });
+
+test('a double tap on Get help leaves the sheet open', async ({
+    page,
+    account,
+}) => {
+    await signIn(page, account);
+
+    await getButton(page, 'Get help').dblclick({ delay: 100 });
+
+    await expect(getButton(page, 'Call 119')).toBeVisible();
+});

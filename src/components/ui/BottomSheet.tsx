@@ -37,6 +37,8 @@ interface BottomSheetProps {
     message?: string;
     /** Called for the backdrop, a drag and Android back. Omit to block them. */
     onDismiss?: () => void;
+    /** Keeps the second tap of a double tap from closing the sheet. */
+    ignoresBackdropPress?: boolean;
     children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ export function BottomSheet({
     title,
     message,
     onDismiss,
+    ignoresBackdropPress = false,
     children,
 }: BottomSheetProps): ReactElement {
     const colors = useColors();
@@ -96,7 +99,7 @@ export function BottomSheet({
                         aria-hidden
                         accessible={false}
                         focusable={false}
-                        onPress={onDismiss}
+                        onPress={ignoresBackdropPress ? undefined : onDismiss}
                         style={{ flexGrow: 1, minHeight: insets.top + GAP }}
                     />
                     <Animated.View

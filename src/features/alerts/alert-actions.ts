@@ -12,6 +12,12 @@ export const EMERGENCY_PHONE_NUMBER = '119';
 
 const FAILURE_NOTIFICATION_ID = 'emergency_failed';
 
+export function removeFailureNotification(
+    scheduler: NotificationScheduler,
+): void {
+    void Promise.allSettled([scheduler.remove(FAILURE_NOTIFICATION_ID)]);
+}
+
 /** Never queued: the caller offers other ways to get help when it rejects. */
 export async function openEmergency(
     scheduler: NotificationScheduler,
@@ -26,7 +32,7 @@ export async function openEmergency(
     // The scheduler must neither delay the request nor make it fail.
     void Promise.allSettled([scheduler.schedule(failureNotification)]);
     await mutateUser(createEmergencyAlert);
-    void Promise.allSettled([scheduler.remove(FAILURE_NOTIFICATION_ID)]);
+    removeFailureNotification(scheduler);
 }
 
 export function requestResolutionSms(alertId: string): Promise<void> {

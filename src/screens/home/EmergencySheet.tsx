@@ -4,11 +4,9 @@ import { Button } from '@/src/components/ui/Button';
 import { ErrorText } from '@/src/components/ui/ErrorText';
 import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
-import { openEmergency } from '@/src/features/alerts/alert-actions';
+import { useEmergencyMutation } from '@/src/features/alerts/use-emergency-mutation';
 import { formatNames } from '@/src/features/relatives/format-names';
-import { useServices } from '@/src/services/services';
 import { LIMITED_FONT_SCALE } from '@/src/styles/typography';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmergencyCallButton } from './EmergencyCallButton';
@@ -49,12 +47,8 @@ export function EmergencySheet({
     onClose,
 }: EmergencySheetProps): ReactElement {
     const { t } = useTranslation();
-    const { notificationScheduler } = useServices();
     const [isCountingDown, setIsCountingDown] = useState(false);
-    const emergency = useMutation({
-        mutationFn: () => openEmergency(notificationScheduler),
-        onSuccess: onClose,
-    });
+    const emergency = useEmergencyMutation(onClose);
     const canText = relatives?.length !== 0;
 
     function finishCountdown(): void {
@@ -100,7 +94,8 @@ export function EmergencySheet({
             title={t(
                 isCountingDown ? 'emergency.countdownTitle' : 'emergency.title',
             )}
-            // A stray touch must not cancel the request or hide its failure.
+            ignoresBackdropPress
+            // A stray gesture must not cancel the request or hide its failure.
             onDismiss={
                 isCountingDown || emergency.isPending ? undefined : onClose
             }

@@ -51,6 +51,7 @@ export function PermissionSheet(): ReactNode {
             tone='warning'
             title={t(`${textPrefix}Title`)}
             message={t(`${textPrefix}Message`)}
+            ignoresBackdropPress
             onDismiss={recordAnswer}
         >
             <Button
