@@ -1,6 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt, inArray, isNull, lt, type SQL } from 'drizzle-orm';
-import type { PgSelect } from 'drizzle-orm/pg-core';
+import {
+    and,
+    eq,
+    gt,
+    inArray,
+    isNull,
+    lt,
+    notExists,
+    or,
+    type SQL,
+} from 'drizzle-orm';
+import { alias, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../database/database.js';
 import {
     alerts,
@@ -24,7 +34,7 @@ export type QueuedSms = Pick<SmsLog, keyof typeof QUEUED_SMS_COLUMNS>;
 function selectAwaitingGateway(
     tx: Transaction,
     openedAfter: Date,
-    condition: SQL,
+    ...conditions: (SQL | undefined)[]
 ): PgSelect {
     return tx
         .select({ id: smsLogs.id })
@@ -35,11 +45,10 @@ function selectAwaitingGateway(
         .where(
             and(
                 inArray(smsLogs.status, ['queued', 'failed']),
-                eq(smsLogs.isRejected, false),
                 eq(smsLogs.phoneVersion, relatives.phoneVersion),
                 isNull(alerts.resolvedAt),
                 gt(alerts.openedAt, openedAfter),
-                condition,
+                ...conditions,
             ),
         )
         .$dynamic();
@@ -106,6 +115,7 @@ export class SmsRepository {
             tx,
             openedAfter,
             eq(smsLogs.status, 'failed'),
+            eq(smsLogs.isRejected, false),
         )
             // Also locks the user, so that a check-in cannot resolve the alert
             // without seeing, and cancelling, the requeued text.
@@ -116,15 +126,30 @@ export class SmsRepository {
             .where(inArray(smsLogs.id, failedLogIds));
     }
 
+    /**
+     * A rejected text counts only if its alert has reached nobody. That tells a
+     * gateway that rejects every text from one wrong number among several.
+     */
     countAwaitingGateway(
         tx: Transaction,
         openedAfter: Date,
         createdBefore: Date,
     ): Promise<number> {
+        const sentLogs = alias(smsLogs, 'sent_logs');
+        const sentLogsOfAlert = tx
+            .select({ id: sentLogs.id })
+            .from(sentLogs)
+            .where(
+                and(
+                    eq(sentLogs.alertId, smsLogs.alertId),
+                    eq(sentLogs.status, 'sent'),
+                ),
+            );
         const logIds = selectAwaitingGateway(
             tx,
             openedAfter,
             lt(smsLogs.createdAt, createdBefore),
+            or(eq(smsLogs.isRejected, false), notExists(sentLogsOfAlert)),
         );
         return tx.$count(logIds.as('delayed_logs'));
     }

@@ -82,6 +82,29 @@ describe('a gateway outage that outlasts the retries', () => {
     });
 });
 
+describe('/health', () => {
+    it.each([
+        ['degraded', PHONES],
+        ['ok', [FIRST_PHONE]],
+    ])(
+        'is %s when the gateway rejects the alert to %j',
+        async (expectedStatus, rejectedPhones) => {
+            server.smtpGateway.beforeAccept = ({ to }) => {
+                if (rejectedPhones.some((phone) => to.startsWith(phone))) {
+                    throw new SmtpError(554, 'Refused');
+                }
+            };
+            await server.advanceTime(ALERT_DELAY_MINUTES);
+            await server.waitForJobs();
+            await server.advanceTime(2);
+
+            expect((await server.api.get('/health')).body.status).toBe(
+                expectedStatus,
+            );
+        },
+    );
+});
+
 describe('the recovery task', () => {
     it.each([
         [451, PHONES],
