@@ -34,7 +34,7 @@ export function parseMobileNumber(input: string): ParseResult {
         return { e164: null, error: 'foreign' };
     }
 
-    const nationalNumber = digits.replace(/^(82)?0?/, '');
+    const nationalNumber = digits.replace(/^(0082|82)?0?/, '');
     if (
         !MOBILE_PREFIX.startsWith(nationalNumber.slice(0, MOBILE_PREFIX.length))
     ) {
