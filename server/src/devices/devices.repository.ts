@@ -5,6 +5,7 @@ import {
     bindParameter,
     definePreparedQuery,
 } from '../database/prepared-query.js';
+import { createRowLoader } from '../database/row-loader.js';
 import {
     type Device,
     devices,
@@ -13,7 +14,9 @@ import {
 } from '../database/schema/index.js';
 
 type SessionDevice = Pick<Device, 'id' | 'userId' | 'lastSeenAt'>;
-type PushTarget = Pick<Device, 'pushToken' | 'platform'> & { user: User };
+type PushTarget = Pick<Device, 'id' | 'pushToken' | 'platform'> & {
+    user: User;
+};
 
 const getSessionQuery = definePreparedQuery((db) =>
     db
@@ -30,18 +33,24 @@ const getSessionQuery = definePreparedQuery((db) =>
 const getPushTargetQuery = definePreparedQuery((db) =>
     db
         .select({
+            id: devices.id,
             pushToken: devices.pushToken,
             platform: devices.platform,
             user: users,
         })
         .from(devices)
         .innerJoin(users, eq(users.id, devices.userId))
-        .where(eq(devices.id, bindParameter('id')))
-        .prepare('find_push_target'),
+        .where(sql`${devices.id} = any(${bindParameter('ids')})`)
+        .prepare('find_push_targets'),
 );
 
 @Injectable()
 export class DevicesRepository {
+    private readonly pushTargetLoader = createRowLoader<PushTarget>(
+        (ids) => getPushTargetQuery(this.db).execute({ ids }),
+        (target) => target.id,
+    );
+
     constructor(private readonly db: Database) {}
 
     async insert(
@@ -71,9 +80,8 @@ export class DevicesRepository {
             );
     }
 
-    async findPushTarget(id: string): Promise<PushTarget | undefined> {
-        const rows = await getPushTargetQuery(this.db).execute({ id });
-        return rows.at(0);
+    findPushTarget(id: string): Promise<PushTarget | undefined> {
+        return this.pushTargetLoader.load(id);
     }
 
     async setLastSeenAt(id: string, lastSeenAt: Date): Promise<void> {

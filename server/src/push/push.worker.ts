@@ -1,4 +1,5 @@
 import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
+import { request } from 'undici';
 import { SECOND_MS } from '../common/time.js';
 import { Settings } from '../config/settings.js';
 import type { User, UserStatus } from '../database/schema/index.js';
@@ -77,23 +78,21 @@ export class PushWorker implements OnApplicationBootstrap {
         gatewayUrl: string,
         payload: PushPayload,
     ): Promise<void> {
-        const headers = new Headers({ 'content-type': 'application/json' });
-        if (this.settings.PUSH_GATEWAY_TOKEN) {
-            headers.set(
-                'authorization',
-                `Bearer ${this.settings.PUSH_GATEWAY_TOKEN}`,
-            );
-        }
-        const response = await fetch(gatewayUrl, {
+        const token = this.settings.PUSH_GATEWAY_TOKEN;
+        // `fetch` costs several times the CPU, which delays the texts of a burst.
+        const { statusCode, body } = await request(gatewayUrl, {
             method: 'POST',
-            headers,
+            headers: {
+                'content-type': 'application/json',
+                ...(token && { authorization: `Bearer ${token}` }),
+            },
             body: JSON.stringify(payload),
             signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
         });
-        await response.body?.cancel();
-        if (!response.ok) {
+        await body.dump();
+        if (statusCode >= 300) {
             throw new Error(
-                `The push gateway responded with status ${response.status}`,
+                `The push gateway responded with status ${statusCode}`,
             );
         }
     }

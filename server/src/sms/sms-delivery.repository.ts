@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../database/database.js';
 import {
     bindParameter,
     definePreparedQuery,
 } from '../database/prepared-query.js';
+import { createRowLoader } from '../database/row-loader.js';
 import {
     alerts,
     relatives,
@@ -59,21 +60,25 @@ const getDeliveryQuery = definePreparedQuery((db) =>
         )
         .where(
             and(
-                eq(smsLogs.id, bindParameter('id')),
+                sql`${smsLogs.id} = any(${bindParameter('ids')})`,
                 eq(smsLogs.phoneVersion, relatives.phoneVersion),
             ),
         )
-        .prepare('find_sms_delivery'),
+        .prepare('find_sms_deliveries'),
 );
 
 /** The queries of one delivery attempt. */
 @Injectable()
 export class SmsDeliveryRepository {
+    private readonly deliveryLoader = createRowLoader<SmsDelivery>(
+        (ids) => getDeliveryQuery(this.db).execute({ ids }),
+        (delivery) => delivery.log.id,
+    );
+
     constructor(private readonly db: Database) {}
 
-    async findDelivery(id: string): Promise<SmsDelivery | undefined> {
-        const rows = await getDeliveryQuery(this.db).execute({ id });
-        return rows.at(0);
+    findDelivery(id: string): Promise<SmsDelivery | undefined> {
+        return this.deliveryLoader.load(id);
     }
 
     /** Overwrites `cancelled`, because a text in flight cannot be recalled. */
