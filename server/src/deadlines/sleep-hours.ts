@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getTimeZone } from '../common/time-zone.js';
 
 /** A daily window that includes `startTime` and excludes `endTime` (HH:mm). */
 export interface SleepHours {
@@ -11,9 +12,9 @@ export function isDuringSleep(
     timeMs: number,
     { startTime, endTime, timeZone }: SleepHours,
 ): boolean {
-    const time = DateTime.fromMillis(timeMs, { zone: timeZone }).toFormat(
-        'HH:mm',
-    );
+    const time = DateTime.fromMillis(timeMs, {
+        zone: getTimeZone(timeZone),
+    }).toFormat('HH:mm');
     return startTime < endTime
         ? time >= startTime && time < endTime
         : time >= startTime || time < endTime;
@@ -24,7 +25,9 @@ export function findLastSleepEndMs(
     timeMs: number,
     { startTime, endTime, timeZone }: SleepHours,
 ): number {
-    const localTime = DateTime.fromMillis(timeMs, { zone: timeZone });
+    const localTime = DateTime.fromMillis(timeMs, {
+        zone: getTimeZone(timeZone),
+    });
     const startDayOffset = localTime.toFormat('HH:mm') >= startTime ? 0 : -1;
     const endDayOffset = startDayOffset + (endTime < startTime ? 1 : 0);
     const endDate = DateTime.utc(localTime.year, localTime.month, localTime.day)
@@ -34,7 +37,7 @@ export function findLastSleepEndMs(
     // At a daylight-saving change, Luxon moves a skipped `endTime` forward, and
     // a repeated `endTime` ends the window at its second occurrence.
     const occurrences = DateTime.fromISO(`${endDate}T${endTime}`, {
-        zone: timeZone,
+        zone: getTimeZone(timeZone),
     }).getPossibleOffsets();
     return Math.max(...occurrences.map((occurrence) => occurrence.toMillis()));
 }
