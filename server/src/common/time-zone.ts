@@ -2,6 +2,9 @@ import { LRUCache } from 'lru-cache';
 import { IANAZone, type Zone } from 'luxon';
 import { MINUTE_MS } from './time.js';
 
+/** Every phone number is Korean, so texts give times in this zone. */
+export const SERVICE_TIME_ZONE = 'Asia/Seoul';
+
 /** A time zone changes its offset only on a quarter hour. */
 const OFFSET_INTERVAL_MS = 15 * MINUTE_MS;
 

@@ -3,12 +3,6 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/**
- * Every phone number is Korean, so texts give Korean time. It has no daylight
- * saving, and a fixed offset saves Luxon an Intl call per text.
- */
-export const SERVICE_TIME_ZONE = 'UTC+9';
-
 export function addMilliseconds(date: Date, durationMs: number): Date {
     return new Date(date.getTime() + durationMs);
 }

@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { SERVICE_TIME_ZONE } from '../common/time.js';
+import { getTimeZone, SERVICE_TIME_ZONE } from '../common/time-zone.js';
 import type { DevicePlatform, Locale, User } from '../database/schema/index.js';
 import type { NotificationKind } from '../deadlines/notification.js';
 import type { WithCycle } from '../deadlines/timer-state.js';
@@ -29,7 +29,7 @@ export function buildPushPayload(
     user: WithCycle<User>,
 ): PushPayload {
     const { locale } = user;
-    const zone = user.sleepHours?.timeZone ?? SERVICE_TIME_ZONE;
+    const zone = getTimeZone(user.sleepHours?.timeZone ?? SERVICE_TIME_ZONE);
     const formatTime = (date: Date): string =>
         DateTime.fromJSDate(date, { zone }).toLocaleString(
             DateTime.TIME_SIMPLE,

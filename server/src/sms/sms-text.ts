@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { SERVICE_TIME_ZONE } from '../common/time.js';
+import { getTimeZone, SERVICE_TIME_ZONE } from '../common/time-zone.js';
 import type { Locale, SmsKind } from '../database/schema/index.js';
 import { maskPhoneNumber } from '../input-rules/phone-number.js';
 import type { Profile } from '../users/profile.js';
@@ -41,7 +41,7 @@ export function buildSmsText(
     eventAt: Date,
 ): string {
     const eventTime = DateTime.fromJSDate(eventAt, {
-        zone: SERVICE_TIME_ZONE,
+        zone: getTimeZone(SERVICE_TIME_ZONE),
     }).setLocale(locale);
     const buildTexts = locale === 'ko' ? buildKoreanTexts : buildEnglishTexts;
     return buildTexts(sender.name, maskPhoneNumber(sender.phone), eventTime)[
