@@ -183,3 +183,26 @@ test.describe('Pick from contacts', () => {
         await expect(getText(page, 'Family · 010-****-7788')).toBeVisible();
     });
 });
+
+test('the second tap of a double tap on Delete does not confirm it', async ({
+    page,
+    account,
+}) => {
+    await account.addRelative('Minjun');
+    await page.clock.install();
+    await signIn(page, account);
+    await openTab(page, 'Relatives');
+    const deleteButton = getButton(page, 'Delete, Minjun');
+    // Paused timers keep the two taps 300 ms apart on a slow machine.
+    await deleteButton.click({ trial: true });
+    await page.clock.pauseAt(Date.now() + 60_000);
+
+    await deleteButton.click();
+    await page.clock.runFor(300);
+    await getButton(page, 'Delete').click({ force: true });
+    await page.clock.resume();
+
+    expect(await account.listRelatives()).toHaveLength(1);
+    await getButton(page, 'Cancel').click();
+    await expect(deleteButton).toBeVisible();
+});

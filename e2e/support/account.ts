@@ -102,6 +102,10 @@ export class Account {
         return contact;
     }
 
+    listRelatives(): Promise<RelativeDto[]> {
+        return this.sendRequest('GET', '/relatives');
+    }
+
     async waitForSmsDelivery(): Promise<void> {
         await expect.poll(() => this.listSmsStatuses()).not.toContain('queued');
     }
@@ -122,10 +126,7 @@ export class Account {
     }
 
     private async listSmsStatuses(): Promise<(string | undefined)[]> {
-        const relatives = await this.sendRequest<RelativeDto[]>(
-            'GET',
-            '/relatives',
-        );
+        const relatives = await this.listRelatives();
         return relatives.map(({ lastSms }) => lastSms?.status);
     }
 

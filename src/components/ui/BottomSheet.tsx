@@ -22,6 +22,7 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -37,7 +38,7 @@ interface BottomSheetProps {
     message?: string;
     /** Called for the backdrop, a drag and Android back. Omit to block them. */
     onDismiss?: () => void;
-    /** Keeps the second tap of a double tap from closing the sheet. */
+    /** Keeps an accidental tap outside the sheet from closing it. */
     ignoresBackdropPress?: boolean;
     children: ReactNode;
 }
@@ -150,6 +151,7 @@ export function BottomSheet({
                         </ScrollView>
                     </Animated.View>
                 </KeyboardAvoidingView>
+                <DoubleTapGuard />
             </GestureHandlerRootView>
         </Modal>
     );
