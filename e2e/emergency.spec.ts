@@ -1,10 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import assert from 'node:assert';
 import { signIn } from './support/actions';
-import { formatSmsTime } from './support/clock';
+import { advanceClock, formatSmsTime } from './support/clock';
 import { API_URL } from './support/environment';
 import { test } from './support/fixtures';
-import { getButton, getHeading, getText } from './support/locators';
+import {
+    getButton,
+    getConfirmButton,
+    getHeading,
+    getText,
+} from './support/locators';
 import {
     INTRO_SMS,
     listReceivedSms,
@@ -88,6 +93,31 @@ test('a lost response does not leave a sent text shown as failed', async ({
 
     await expect(getText(page, 'Sent')).toBeVisible();
     await expect(getText(page, /^The text didn’t go out/)).toBeHidden();
+});
+
+test('an earlier offline tap does not resolve an emergency', async ({
+    page,
+    context,
+    secondPage,
+    account,
+}) => {
+    await account.addRelative('Minjun');
+    await signIn(page, account);
+    await expect(getConfirmButton(page)).toBeVisible();
+    await context.setOffline(true);
+    await getConfirmButton(page).click();
+    await advanceClock({ minutes: 10 });
+    await signIn(secondPage, account);
+    await startCountdown(secondPage);
+    await expect(getText(secondPage, 'Help requested')).toBeVisible();
+
+    await Promise.all([
+        page.waitForResponse(`${API_URL}/checkins`),
+        context.setOffline(false),
+    ]);
+
+    expect((await account.getUser()).status).toBe('alerted');
+    await expect(getText(page, 'Help requested')).toBeVisible();
 });
 
 test('a double tap on Get help leaves the sheet open', async ({

@@ -460,6 +460,8 @@ export const en = {
             NOT_FOUND: 'This no longer exists.',
             PAYLOAD_TOO_LARGE: 'That is too long.',
             RATE_LIMITED: 'Too many tries. Please wait a few minutes.',
+            CHECK_IN_SUPERSEDED:
+                'An earlier check-in arrived late and changed nothing.',
             PROFILE_REQUIRED: 'First add your name and number in My info.',
             RELATIVE_LIMIT_REACHED: 'You can add up to 3 people.',
             DUPLICATE_PHONE: 'One of your relatives already has this number.',

@@ -454,6 +454,8 @@ export const ko: WithoutSingular<typeof en> = {
             NOT_FOUND: '이미 삭제된 항목이에요.',
             PAYLOAD_TOO_LARGE: '내용이 너무 길어요.',
             RATE_LIMITED: '너무 여러 번 시도했어요. 몇 분 뒤에 다시 해 주세요.',
+            CHECK_IN_SUPERSEDED:
+                '아까 누르신 안부는 늦게 도착해서 기록하지 않았어요.',
             PROFILE_REQUIRED: '먼저 ‘내 정보’에 이름과 번호를 입력해 주세요.',
             RELATIVE_LIMIT_REACHED: '보호자는 3명까지 등록할 수 있어요.',
             DUPLICATE_PHONE: '이미 보호자 번호로 등록되어 있어요.',

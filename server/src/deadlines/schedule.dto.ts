@@ -1,8 +1,11 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
-import { isRFC3339, Matches, ValidateIf } from 'class-validator';
-import { DateTime, IANAZone } from 'luxon';
-import { IsValidString } from '../validation/property.decorators.js';
+import { Matches, ValidateIf } from 'class-validator';
+import { IANAZone } from 'luxon';
+import {
+    IsTimestamp,
+    IsValidString,
+} from '../validation/property.decorators.js';
 import {
     type DeviceNotification,
     NOTIFICATION_KINDS,
@@ -41,10 +44,7 @@ export class PauseScheduleDto {
         description: 'Null pauses until the next check-in.',
     })
     @ValidateIf((_dto, value) => value !== null)
-    @IsValidString(
-        (input) => isRFC3339(input) && DateTime.fromISO(input).isValid,
-        '$property must be null or an ISO 8601 timestamp with an offset',
-    )
+    @IsTimestamp()
     resumeAt: string | null;
 }
 

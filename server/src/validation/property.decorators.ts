@@ -1,7 +1,8 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty, type ApiPropertyOptions } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
-import { Matches, MaxLength, ValidateBy } from 'class-validator';
+import { isRFC3339, Matches, MaxLength, ValidateBy } from 'class-validator';
+import { DateTime } from 'luxon';
 import {
     findNameError,
     MAX_NAME_LENGTH,
@@ -32,6 +33,13 @@ export function IsValidString(
             },
         },
         { message },
+    );
+}
+
+export function IsTimestamp(): PropertyDecorator {
+    return IsValidString(
+        (input) => isRFC3339(input) && DateTime.fromISO(input).isValid,
+        '$property must be an ISO 8601 timestamp with an offset',
     );
 }
 

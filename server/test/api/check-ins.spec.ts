@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
-import { expectInvalidField } from '../support/assertions.js';
-import { getTimestamp, START_TIME } from '../support/fixtures.js';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { expectError, expectInvalidField } from '../support/assertions.js';
+import {
+    ALERT_DELAY_MINUTES,
+    FIRST_PHONE,
+    getTimestamp,
+    START_TIME,
+} from '../support/fixtures.js';
 import { setUpTestServer } from '../support/test-server.js';
+import type { TestUser } from '../support/test-user.js';
 
 const server = setUpTestServer();
 
@@ -81,6 +87,8 @@ describe('POST /checkins', () => {
         ['id', null],
         ['deviceId', undefined],
         ['source', 'watch'],
+        ['tappedAt', '2027-02-30T12:00:00Z'],
+        ['tappedAt', null],
     ])('refuses %s: %j', async (field, value) => {
         const user = await server.signIn();
         const body = {
@@ -93,5 +101,80 @@ describe('POST /checkins', () => {
             await user.request('post', '/checkins', body),
             field,
         );
+    });
+});
+
+describe('a tap that arrives late', () => {
+    const tappedAt = getTimestamp(-1);
+    let user: TestUser;
+
+    function postLateCheckIn() {
+        return user.request('post', '/checkins', {
+            deviceId: user.session.deviceId,
+            source: 'button',
+            tappedAt,
+        });
+    }
+
+    beforeEach(async () => {
+        user = await server.createUser([FIRST_PHONE]);
+    });
+
+    it('counts from the server time', async () => {
+        const me = await user.checkIn({ tappedAt });
+
+        expect(me.lastCheckInAt).toBe(getTimestamp(0));
+    });
+
+    it('resolves a missed alert that opened after it', async () => {
+        await user.checkIn();
+        await server.advanceTime(ALERT_DELAY_MINUTES);
+
+        const me = await user.checkIn({ tappedAt: getTimestamp(300) });
+
+        expect(me.lastAlert?.resolvedAt).toBe(
+            getTimestamp(ALERT_DELAY_MINUTES),
+        );
+    });
+
+    describe.each([
+        ['an emergency', () => user.openEmergency()],
+        ['an open-ended pause', () => user.pauseUntil(null)],
+        ['a timed pause', () => user.pauseUntil(getTimestamp(60))],
+    ])('during %s', (_description, stopTimer) => {
+        it('returns 409 CHECK_IN_SUPERSEDED when the tap is older', async () => {
+            await stopTimer();
+
+            expectError(await postLateCheckIn(), 409, 'CHECK_IN_SUPERSEDED');
+        });
+
+        it('changes nothing when the tap is older', async () => {
+            const expectedUser = await stopTimer();
+
+            await postLateCheckIn();
+
+            expect(await user.getMe()).toMatchObject({
+                status: expectedUser.status,
+                deadlineAt: expectedUser.deadlineAt,
+            });
+        });
+
+        it('starts a cycle when the tap is not older', async () => {
+            await stopTimer();
+
+            const me = await user.checkIn({ tappedAt: getTimestamp(0) });
+
+            expect(me.status).toBe('ok');
+        });
+
+        it('accepts the retry of an older tap that was recorded', async () => {
+            const id = randomUUID();
+            await user.checkIn({ id, tappedAt });
+            const expectedUser = await stopTimer();
+
+            const me = await user.checkIn({ id, tappedAt });
+
+            expect(me.status).toBe(expectedUser.status);
+        });
     });
 });

@@ -1,5 +1,5 @@
 import { endSession, startSession } from '@/src/features/auth/session';
-import { getCachedUser } from '@/src/features/user/user-cache';
+import { getCachedUser, refetchUser } from '@/src/features/user/user-cache';
 import { useCheckInQueueStore } from '@/src/stores/check-in-queue-store';
 import { restartHeadlessApp, startHeadlessApp } from '@/test/app-process';
 import {
@@ -9,7 +9,13 @@ import {
     setClockTime,
 } from '@/test/clock';
 import { services, setAppState } from '@/test/device';
-import { buildCheckedInUser, buildUser, OTHER_SESSION } from '@/test/factories';
+import {
+    buildCheckedInUser,
+    buildEmergencyUser,
+    buildTimedPauseUser,
+    buildUser,
+    OTHER_SESSION,
+} from '@/test/factories';
 import {
     delayResponse,
     getRequestBodies,
@@ -53,7 +59,7 @@ beforeEach(async () => {
 });
 
 describe('a tap', () => {
-    it('is posted with an id, the device and the source', async () => {
+    it('is posted with an id, the device, the source and its time', async () => {
         await submitButtonCheckIn();
 
         expect(getRequestBodies('POST /checkins')).toEqual([
@@ -61,9 +67,39 @@ describe('a tap', () => {
                 id: expect.stringMatching(/^[0-9a-f-]{36}$/),
                 deviceId: 'device-1',
                 source: 'button',
+                tappedAt: buildInstant('14:00'),
             },
         ]);
     });
+
+    it('keeps its time when it is sent later', async () => {
+        await submitOfflineCheckIn();
+        await setClockTime(buildInstant('15:00'));
+
+        await flushCheckInQueue();
+
+        expect(getRequestBodies('POST /checkins')[1]).toMatchObject({
+            tappedAt: buildInstant('14:00'),
+        });
+    });
+
+    it.each([
+        ['pause', buildTimedPauseUser()],
+        ['emergency', buildEmergencyUser()],
+    ])(
+        'is not dated before a known %s after the clock is set back',
+        async (_description, user) => {
+            mockUserResponse('GET /me', user);
+            await refetchUser();
+            jest.setSystemTime(Date.parse(buildInstant('11:00')));
+
+            await submitButtonCheckIn();
+
+            expect(getRequestBodies('POST /checkins')).toMatchObject([
+                { tappedAt: buildInstant('14:00') },
+            ]);
+        },
+    );
 
     it('leaves the queue and updates the user once it is recorded', async () => {
         await submitButtonCheckIn();

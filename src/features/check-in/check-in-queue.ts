@@ -1,4 +1,4 @@
-import { isPermanentRefusal } from '@/src/api/api-error';
+import { ApiError, isPermanentRefusal } from '@/src/api/api-error';
 import { createCheckIn } from '@/src/api/generated/client';
 import { getServerNowMs } from '@/src/features/time/server-clock';
 import { getCachedUser, mutateUser } from '@/src/features/user/user-cache';
@@ -16,6 +16,18 @@ import { randomUUID } from 'expo-crypto';
 
 const flushMutex = new Mutex();
 
+/**
+ * The server refuses a tap from before a pause or an emergency. An inexact
+ * clock offset must not date a tap before one that this device already shows.
+ */
+function computeTapTimeMs(): number {
+    const user = getCachedUser();
+    const knownTimesMs = [user?.lastCheckInAt, user?.lastAlert?.openedAt].map(
+        (timestamp) => (timestamp ? Date.parse(timestamp) : 0),
+    );
+    return Math.max(getServerNowMs(), ...knownTimesMs);
+}
+
 /** Stores a tap, replacing any queued one. */
 export async function enqueueCheckIn(
     source: QueuedCheckIn['source'],
@@ -24,7 +36,7 @@ export async function enqueueCheckIn(
         queuedCheckIn: {
             id: randomUUID(),
             source,
-            tappedAtMs: getServerNowMs(),
+            tappedAtMs: computeTapTimeMs(),
         },
         failureCount: 0,
     });
@@ -56,6 +68,15 @@ function requiresForeground({ tappedAtMs }: QueuedCheckIn): boolean {
     );
 }
 
+function showRefusalToast(error: unknown): void {
+    // In an emergency, the toast must not ask the user to confirm again.
+    if (error instanceof ApiError && error.code === 'CHECK_IN_SUPERSEDED') {
+        showToast('info', i18n.t('errors.codes.CHECK_IN_SUPERSEDED'));
+    } else {
+        showToast('error', i18n.t('home.checkInRefused'));
+    }
+}
+
 /** Sends the queued tap, if any. Calls run one at a time and never reject. */
 export function flushCheckInQueue(): Promise<void> {
     return flushMutex.runExclusive(async () => {
@@ -68,10 +89,15 @@ export function flushCheckInQueue(): Promise<void> {
             return;
         }
 
-        const { id, source } = queuedCheckIn;
+        const { id, source, tappedAtMs } = queuedCheckIn;
         try {
             await mutateUser(() =>
-                createCheckIn({ id, source, deviceId: session.deviceId }),
+                createCheckIn({
+                    id,
+                    source,
+                    deviceId: session.deviceId,
+                    tappedAt: new Date(tappedAtMs).toISOString(),
+                }),
             );
             dequeueCheckIn(queuedCheckIn);
             useCheckInQueueStore.setState({
@@ -80,7 +106,7 @@ export function flushCheckInQueue(): Promise<void> {
         } catch (error) {
             if (isPermanentRefusal(error)) {
                 dequeueCheckIn(queuedCheckIn);
-                showToast('error', i18n.t('home.checkInRefused'));
+                showRefusalToast(error);
                 return;
             }
             useCheckInQueueStore.setState(({ failureCount }) => ({

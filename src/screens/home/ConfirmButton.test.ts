@@ -82,6 +82,20 @@ describe('Confirm', () => {
         expect(screen.queryByText(/will sync/)).toBeNull();
     });
 
+    it('does not ask for another tap when the server reports it as superseded', async () => {
+        await renderApp();
+        mockErrorResponse('POST /checkins', 409, {
+            code: 'CHECK_IN_SUPERSEDED',
+        });
+
+        await pressButton('Confirm');
+
+        expect(
+            screen.getByText(en.errors.codes.CHECK_IN_SUPERSEDED),
+        ).toBeOnTheScreen();
+        expect(screen.queryByText(en.home.checkInRefused)).toBeNull();
+    });
+
     it('shows "will sync" while a slow request is in flight', async () => {
         await renderApp();
         delayResponse('POST /checkins');
