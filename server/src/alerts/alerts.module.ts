@@ -11,6 +11,6 @@ import { EmergencyService } from './emergency.service.js';
     imports: [RelativesRepositoryModule, SmsModule, UsersModule],
     controllers: [AlertsController],
     providers: [AlertsRepository, AlertsService, EmergencyService],
-    exports: [AlertsRepository, AlertsService, EmergencyService],
+    exports: [AlertsService, EmergencyService],
 })
 export class AlertsModule {}

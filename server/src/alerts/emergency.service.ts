@@ -101,6 +101,19 @@ export class EmergencyService {
         }
     }
 
+    async findOpenEmergency(
+        tx: Transaction,
+        userId: string,
+        maxAgeMs: number = Infinity,
+    ): Promise<Alert | undefined> {
+        const alert = await this.alertsRepository.findLatest(tx, userId);
+        const isMatch =
+            alert?.kind === 'emergency' &&
+            alert.resolvedAt === null &&
+            this.clock.now().getTime() - alert.openedAt.getTime() < maxAgeMs;
+        return isMatch ? alert : undefined;
+    }
+
     private async hasReachedDailyLimit(
         tx: Transaction,
         userId: string,
@@ -114,18 +127,5 @@ export class EmergencyService {
                 log.createdAt > windowStart,
         );
         return countedLogs.length >= MAX_DAILY_SMS_COUNT;
-    }
-
-    private async findOpenEmergency(
-        tx: Transaction,
-        userId: string,
-        maxAgeMs: number,
-    ): Promise<Alert | undefined> {
-        const alert = await this.alertsRepository.findLatest(tx, userId);
-        const isMatch =
-            alert?.kind === 'emergency' &&
-            alert.resolvedAt === null &&
-            this.clock.now() < addMilliseconds(alert.openedAt, maxAgeMs);
-        return isMatch ? alert : undefined;
     }
 }

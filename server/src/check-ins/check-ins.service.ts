@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { AlertsRepository } from '../alerts/alerts.repository.js';
 import { AlertsService } from '../alerts/alerts.service.js';
+import { EmergencyService } from '../alerts/emergency.service.js';
 import type { Session } from '../auth/session.js';
 import { Clock } from '../common/clock.js';
 import type { Transaction } from '../database/database.js';
@@ -20,10 +20,10 @@ import { CheckInsRepository } from './check-ins.repository.js';
 export class CheckInsService {
     constructor(
         private readonly clock: Clock,
-        private readonly alertsRepository: AlertsRepository,
         private readonly checkInsRepository: CheckInsRepository,
         private readonly usersService: UsersService,
         private readonly alertsService: AlertsService,
+        private readonly emergencyService: EmergencyService,
     ) {}
 
     async createCheckIn(
@@ -90,7 +90,10 @@ export class CheckInsService {
         if (hasCycle(user)) {
             return null;
         }
-        const emergency = await this.alertsRepository.findLatest(tx, user.id);
+        const emergency = await this.emergencyService.findOpenEmergency(
+            tx,
+            user.id,
+        );
         return emergency?.openedAt ?? null;
     }
 }
