@@ -148,7 +148,7 @@ describe('a tap that arrives late', () => {
             expectError(await postLateCheckIn(), 409, 'CHECK_IN_SUPERSEDED');
         });
 
-        it('changes nothing when the tap is older', async () => {
+        it('keeps the timer unchanged when the tap is older', async () => {
             const expectedUser = await stopTimer();
 
             await postLateCheckIn();

@@ -22,7 +22,7 @@ export function removeFailureNotification(
 export async function openEmergency(
     scheduler: NotificationScheduler,
 ): Promise<void> {
-    // Sent later, the tap would resolve the emergency.
+    // If the request fails, the tap must not postpone the missed alert.
     discardQueuedCheckIn();
     const failureNotification = buildFailureNotification({
         id: FAILURE_NOTIFICATION_ID,

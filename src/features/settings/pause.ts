@@ -13,7 +13,7 @@ export function computeResumeTime(dayCount: number | null): string | null {
         : addDays(getServerNowMs(), dayCount).toISOString();
 }
 
-/** A pause records a check-in. Sent later, a queued tap would end the pause. */
+/** A pause records a check-in, so it replaces a queued tap. */
 export function pauseCheckIns(dayCount: number | null): Promise<void> {
     return supersedeQueuedCheckIn(() =>
         mutateUser(() =>
