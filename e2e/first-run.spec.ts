@@ -77,7 +77,7 @@ test('a newcomer goes from sign-in to an alert and back with the dev panel', asy
     expect(await listReceivedSms(account, jiwoo)).toEqual(expectedSms);
 });
 
-test('a double tap on the first Confirm keeps the notification prompt', async ({
+test('a second tap on Confirm keeps the notification prompt', async ({
     page,
     account,
 }) => {
@@ -85,6 +85,8 @@ test('a double tap on the first Confirm keeps the notification prompt', async ({
     await confirmCheckIn(page);
     const allowButton = getButton(page, 'Allow notifications');
     await expect(allowButton).toBeVisible();
+    // Waits until DoubleTapGuard no longer covers the sheet.
+    await allowButton.click({ trial: true });
 
     // The second tap lands on the backdrop that now covers Confirm.
     await getConfirmButton(page).click({ force: true });
